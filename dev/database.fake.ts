@@ -1,0 +1,145 @@
+import type { SqlJsStatic } from 'sql.js';
+import type { DatabaseConnection, SqlExecutor, SqlValue } from '@/types/storage';
+import { type FaultInjector, waitForever } from './faultInjector';
+
+const WRITE_STATEMENT = /\b(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT)\b|user_version\s*=/i;
+const QUOTED_TEXT = /'[^']*'|"([^"]*)"/g;
+
+export type FakeDatabase = ReturnType<typeof createFakeDatabase>;
+
+/** On iOS, double quotes never fall back to a string literal. Backticks behave that way anywhere. */
+function requireQuotedIdentifiers(sql: string): string {
+  return sql.replace(QUOTED_TEXT, (text, name) => (name === undefined ? text : `\`${name}\``));
+}
+
+/** Real SQLite under the rules of react-native-nitro-sqlite. The data outlives each connection. */
+export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
+  let file = new sqlJs.Database();
+  let openConnection: DatabaseConnection | null = null;
+  const queryLog: string[] = [];
+
+  /** As on a phone, only the first statement of `sql` runs. */
+  function query<Row = Record<string, SqlValue>>(
+    sql: string,
+    parameters: readonly SqlValue[] = [],
+  ) {
+    const undefinedIndex = parameters.findIndex((parameter) => typeof parameter === 'undefined');
+    if (undefinedIndex >= 0) {
+      throw new Error(`execute: parameters[${undefinedIndex}] is undefined in: ${sql}`);
+    }
+    const statement = file.prepare(requireQuotedIdentifiers(sql));
+    try {
+      statement.bind([...parameters]);
+      const rows: Row[] = [];
+      while (statement.step()) {
+        rows.push(statement.getAsObject() as Row);
+      }
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  function closeConnection() {
+    if (openConnection) {
+      openConnection = null;
+      // Exporting reopens the file, which rolls back a transaction and resets the pragmas.
+      file.export();
+    }
+  }
+
+  function open(): DatabaseConnection {
+    if (openConnection) {
+      throw new Error('open: the database is already open');
+    }
+    const isProcessAlive = faults.trackProcess();
+    let queue: Promise<unknown> = Promise.resolve();
+
+    function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+      const result = queue.then(work);
+      queue = result.catch(() => {});
+      return result;
+    }
+
+    async function execute<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
+      if (!isProcessAlive()) {
+        return waitForever();
+      }
+      if (openConnection !== connection) {
+        throw new Error(`execute: the connection is closed: ${sql}`);
+      }
+      queryLog.push(sql);
+      const isWrite = WRITE_STATEMENT.test(sql);
+      if (isWrite && database.isDiskFull) {
+        throw new Error('database or disk is full');
+      }
+      return faults.runStep({ target: 'database', isWrite, description: sql }, () =>
+        query<Row>(sql, parameters),
+      );
+    }
+
+    async function runTransaction<Result>(work: (transaction: SqlExecutor) => Promise<Result>) {
+      let isFinalized = false;
+      await execute('BEGIN');
+      try {
+        const result = await work({
+          execute: (sql, parameters) =>
+            isFinalized
+              ? Promise.reject(new Error(`execute: the transaction is finalized: ${sql}`))
+              : execute(sql, parameters),
+        });
+        await execute('COMMIT');
+        return result;
+      } catch (error) {
+        if (openConnection === connection) {
+          query('ROLLBACK');
+        }
+        throw error;
+      } finally {
+        isFinalized = true;
+      }
+    }
+
+    const connection: DatabaseConnection = {
+      execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
+      transaction: (work) => enqueue(() => runTransaction(work)),
+      close() {
+        if (openConnection === connection) {
+          closeConnection();
+        }
+      },
+    };
+    openConnection = connection;
+    return connection;
+  }
+
+  /** Replaces the file's content. An open connection is closed. */
+  function importBytes(bytes: Uint8Array) {
+    openConnection = null;
+    file.close();
+    file = new sqlJs.Database(bytes.slice());
+  }
+
+  const database = {
+    open,
+    isDiskFull: false,
+    /** Every statement that a connection received, including `BEGIN` and `COMMIT`. */
+    queryLog,
+    /** Runs a statement for a test, outside the queue, the log and the fault injector. */
+    query,
+    isOpen: () => openConnection !== null,
+    getSizeBytes: () =>
+      query<{ sizeBytes: number }>(
+        'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
+      )[0]?.sizeBytes ?? 0,
+    /** Returns the file's content. An open connection is closed. */
+    exportBytes() {
+      openConnection = null;
+      return file.export();
+    },
+    importBytes,
+    corrupt: () => importBytes(new Uint8Array(4096).fill(0x5a)),
+  };
+  faults.subscribeToKill(closeConnection);
+  return database;
+}
