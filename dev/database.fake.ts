@@ -54,9 +54,13 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
     }
     const isProcessAlive = faults.trackProcess();
     let queue: Promise<unknown> = Promise.resolve();
+    let queueLength = 0;
 
     function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-      const result = queue.then(work);
+      queueLength += 1;
+      const result = queue.then(work).finally(() => {
+        queueLength -= 1;
+      });
       queue = result.catch(() => {});
       return result;
     }
@@ -104,9 +108,13 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
       transaction: (work) => enqueue(() => runTransaction(work)),
       close() {
-        if (openConnection === connection) {
-          closeConnection();
+        if (openConnection !== connection) {
+          return;
         }
+        if (queueLength > 0) {
+          throw new Error(`close: the database is busy with ${queueLength} operations`);
+        }
+        closeConnection();
       },
     };
     openConnection = connection;
