@@ -16,6 +16,7 @@ function requireQuotedIdentifiers(sql: string): string {
 export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
   let file = new sqlJs.Database();
   let openConnection: DatabaseConnection | null = null;
+  let isInTransaction = false;
   const queryLog: string[] = [];
 
   /** As on a phone, only the first statement of `sql` runs. */
@@ -40,11 +41,20 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
     }
   }
 
+  function rollBack() {
+    if (isInTransaction) {
+      isInTransaction = false;
+      query('ROLLBACK');
+    }
+  }
+
+  /** sql.js cannot reopen its file, so this resets the state that belongs to a connection. */
   function closeConnection() {
     if (openConnection) {
       openConnection = null;
-      // Exporting reopens the file, which rolls back a transaction and resets the pragmas.
-      file.export();
+      rollBack();
+      query('PRAGMA foreign_keys = OFF');
+      query('PRAGMA secure_delete = OFF');
     }
   }
 
@@ -77,9 +87,11 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       if (isWrite && database.isDiskFull) {
         throw new Error('database or disk is full');
       }
-      return faults.runStep({ target: 'database', isWrite, description: sql }, () =>
-        query<Row>(sql, parameters),
-      );
+      return faults.runStep({ target: 'database', isWrite, description: sql }, () => {
+        const rows = query<Row>(sql, parameters);
+        isInTransaction = sql === 'BEGIN' || (isInTransaction && sql !== 'COMMIT');
+        return rows;
+      });
     }
 
     async function runTransaction<Result>(work: (transaction: SqlExecutor) => Promise<Result>) {
@@ -96,7 +108,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
         return result;
       } catch (error) {
         if (openConnection === connection) {
-          query('ROLLBACK');
+          rollBack();
         }
         throw error;
       } finally {
@@ -123,7 +135,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
 
   /** Replaces the file's content. An open connection is closed. */
   function importBytes(bytes: Uint8Array) {
-    openConnection = null;
+    closeConnection();
     file.close();
     file = new sqlJs.Database(bytes.slice());
   }
@@ -140,11 +152,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       query<{ sizeBytes: number }>(
         'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
       )[0]?.sizeBytes ?? 0,
-    /** Returns the file's content. An open connection is closed. */
-    exportBytes() {
-      openConnection = null;
-      return file.export();
-    },
+    exportBytes: () => file.export(),
     importBytes,
     corrupt: () => importBytes(new Uint8Array(4096).fill(0x5a)),
   };

@@ -67,3 +67,11 @@ test('a double-quoted string literal fails, as on iOS', async () => {
 
   await expect(connection.execute('SELECT "text"')).rejects.toThrow('no such column');
 });
+
+test('the exported file keeps deleted text unless secure_delete is on', async () => {
+  const { fakes, connection } = await openConnection();
+  await connection.execute("INSERT INTO Item VALUES ('a'), ('deleted caption')");
+  await connection.execute("DELETE FROM Item WHERE name <> 'a'");
+
+  expect(Buffer.from(fakes.database.exportBytes()).includes('deleted caption')).toBe(true);
+});
