@@ -54,8 +54,8 @@ export function FakeControls({ fakes, relaunch }: PreviewHandle) {
           <input placeholder="faster, tag beach…" onKeyDown={sayOnEnter} />
         </label>
         <p>
-          Microphone {recognizer.isListening() ? 'listening' : 'off'} · Narration{' '}
-          {audioPlayer.getStatus()}, volume {Math.round(audioPlayer.volume * 100)}%
+          Recognizer {recognizer.isListening() ? 'on' : 'off'} · Audio {audioPlayer.getStatus()} at{' '}
+          {Math.round(audioPlayer.volume * 100)}%
         </p>
       </section>
       <section>
