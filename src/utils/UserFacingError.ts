@@ -1,0 +1,2 @@
+/** A refusal whose message is written for the user. */
+export class UserFacingError extends Error {}
