@@ -1,0 +1,129 @@
+import { ObservableHint, observable } from '@legendapp/state';
+import { selectSlideMatches } from '@/database/search';
+import { selectTagSummaries } from '@/database/tags';
+import type { AppStateStore } from '@/systems/app/appStateStore';
+import type { ToastStore } from '@/systems/app/toastStore';
+import type { AuthenticationStore } from '@/systems/lock/authenticationStore';
+import type { LibraryWriter } from '@/systems/shows/libraryWriter';
+import type { ShowListStore } from '@/systems/shows/showListStore';
+import type { ShowSummary, SlideMatch, TagSummary } from '@/types/entities';
+import { getTagKey } from '@/utils/tagName';
+import { getSearchKey } from '@/utils/text';
+
+export const MAX_SLIDE_MATCH_COUNT = 200;
+
+export interface SearchResults {
+  query: string;
+  shows: readonly ShowSummary[];
+  tags: readonly TagSummary[];
+  slides: readonly SlideMatch[];
+}
+
+interface Dependencies {
+  appState: AppStateStore;
+  authentication: AuthenticationStore;
+  showList: ShowListStore;
+  toasts: ToastStore;
+  writer: LibraryWriter;
+}
+
+/** Searches titles, captions and tags. Locked shows match by title only, unless included. */
+export function createSearchStore(dependencies: Dependencies) {
+  const { appState, authentication, showList, toasts, writer } = dependencies;
+  const includesLocked$ = observable(false);
+  const current$ = observable(
+    ObservableHint.opaque<{ results: SearchResults | null }>({ results: null }),
+  );
+  /** Null while no search is open. */
+  let query: string | null = null;
+  /** Counting tags reads every tagged slide, so it is done once and not for each keystroke. */
+  let cachedTags: readonly TagSummary[] | null = null;
+  let requestCount = 0;
+
+  function setResults(results: SearchResults | null): void {
+    current$.set(ObservableHint.opaque({ results }));
+  }
+
+  function getSearchableShowIds(): string[] {
+    return showList
+      .getShows()
+      .filter(({ isLocked }) => !isLocked || includesLocked$.peek())
+      .map(({ id }) => id);
+  }
+
+  async function search(newQuery: string): Promise<void> {
+    query = newQuery;
+    requestCount += 1;
+    const requestNumber = requestCount;
+    const words = getSearchKey(newQuery).split(' ').filter(Boolean);
+
+    await toasts.runOrShowError("Couldn't search your shows", () =>
+      writer.runExclusive(async (sql) => {
+        if (requestNumber !== requestCount) {
+          return;
+        }
+        const showIds = getSearchableShowIds();
+        const allTags = cachedTags ?? (await selectTagSummaries(sql, showIds));
+        const slides =
+          words.length > 0
+            ? await selectSlideMatches(sql, showIds, words, MAX_SLIDE_MATCH_COUNT)
+            : [];
+        if (requestNumber !== requestCount) {
+          return;
+        }
+        cachedTags = allTags;
+        const tagKeys = words.map(getTagKey);
+        const tags = allTags.filter(({ name }) => containsAll(getTagKey(name), tagKeys));
+        const shows = showList
+          .getShows()
+          .filter(({ title }) => words.length > 0 && containsAll(getSearchKey(title), words));
+        setResults({ query: newQuery, shows, tags, slides });
+      }),
+    );
+  }
+
+  /** Drops the results at once, because they can hold content that has just been locked. */
+  async function restartSearch(): Promise<void> {
+    requestCount += 1;
+    cachedTags = null;
+    setResults(null);
+    if (query !== null) {
+      await search(query);
+    }
+  }
+
+  async function setIncludesLocked(includesLocked: boolean): Promise<void> {
+    if (!includesLocked || (await authentication.authenticate('Search locked shows'))) {
+      includesLocked$.set(includesLocked && query !== null);
+      await restartSearch();
+    }
+  }
+
+  function closeSearch(): void {
+    query = null;
+    void setIncludesLocked(false);
+  }
+
+  showList.onChange(() => {
+    if (query !== null) {
+      void restartSearch();
+    }
+  });
+  appState.onBackground(() => {
+    if (includesLocked$.peek()) {
+      void setIncludesLocked(false);
+    }
+  });
+
+  return {
+    includesLocked$,
+    getResults: (): SearchResults | null => current$.get().results,
+    search,
+    setIncludesLocked,
+    closeSearch,
+  };
+}
+
+function containsAll(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
