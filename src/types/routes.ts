@@ -15,3 +15,7 @@ declare global {
     interface RootParamList extends RouteParameters {}
   }
 }
+
+export function isShowRoute(name: string): boolean {
+  return name === 'ShowEditor' || name === 'SlideEditor' || name === 'Player';
+}

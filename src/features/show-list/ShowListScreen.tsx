@@ -1,0 +1,68 @@
+import { useValue } from '@legendapp/state/react';
+import Plus from 'lucide-react-native/icons/plus';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useShowNavigation } from '@/hooks/useShowNavigation';
+import { useStores } from '@/hooks/useStores';
+import { useToastOffset } from '@/hooks/useToastOffset';
+import { FLOATING_SHADOW } from '@/theme/effects';
+import { NoShows } from './NoShows';
+import { ShowCard } from './ShowCard';
+import { ShowListHeader } from './ShowListHeader';
+
+const SCREEN_MARGIN = 16;
+const GRID_GAP = 12;
+const MIN_CARD_SIZE = 170;
+const NEW_SHOW_BUTTON_CLEARANCE = 68;
+
+export function ShowListScreen() {
+  const { photoImport, showList } = useStores();
+  const { openEditor } = useShowNavigation();
+  const showIds = useValue(showList.getShowIds);
+  const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const hasShows = showIds.length > 0;
+  useToastOffset(hasShows ? NEW_SHOW_BUTTON_CLEARANCE : 0);
+
+  const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SCREEN_MARGIN;
+  const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CARD_SIZE * Math.sqrt(fontScale))));
+  const cardSize = (gridWidth - GRID_GAP * (columnCount - 1)) / columnCount;
+  const createShow = (): Promise<void> => photoImport.importIntoNewShow(openEditor);
+
+  return (
+    <Screen>
+      <FlatList
+        columnWrapperStyle={{ gap: GRID_GAP }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: SCREEN_MARGIN,
+          paddingBottom: insets.bottom + (hasShows ? NEW_SHOW_BUTTON_CLEARANCE : 0) + 12,
+        }}
+        data={showIds}
+        initialNumToRender={4}
+        // FlatList cannot change its column count while mounted.
+        key={columnCount}
+        keyExtractor={(showId) => showId}
+        ListEmptyComponent={<NoShows onCreate={createShow} />}
+        ListHeaderComponent={ShowListHeader}
+        numColumns={columnCount}
+        renderItem={({ item }) => <ShowCard showId={item} size={cardSize} />}
+        windowSize={5}
+      />
+      {hasShows && (
+        <View
+          className="absolute inset-x-0 items-center"
+          pointerEvents="box-none"
+          style={{ bottom: Math.max(insets.bottom, 16) }}
+        >
+          <View className="rounded-full" style={FLOATING_SHADOW}>
+            <Button icon={Plus} onPress={createShow} title="New show" />
+          </View>
+        </View>
+      )}
+    </Screen>
+  );
+}

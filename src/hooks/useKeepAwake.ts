@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useServices } from './useStores';
+
+export function useKeepAwake(isEnabled: boolean): void {
+  const { keepAwake } = useServices();
+  useEffect(() => {
+    if (isEnabled) {
+      keepAwake.activate();
+      return () => keepAwake.deactivate();
+    }
+  }, [keepAwake, isEnabled]);
+}
