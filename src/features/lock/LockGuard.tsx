@@ -35,10 +35,11 @@ export function LockGuard({ children }: { children: ReactNode }) {
     <>
       <View
         aria-hidden={isCovered}
-        className={`flex-1 ${isCovered ? 'opacity-0' : ''}`}
+        className="flex-1"
         collapsable={false}
         key={contentKey}
         pointerEvents={isCovered ? 'none' : 'auto'}
+        style={{ opacity: isCovered ? 0 : 1 }}
       >
         {hasBeenUnlocked && children}
       </View>
