@@ -2,7 +2,12 @@ import { open } from 'react-native-nitro-sqlite';
 import { createDatabase } from './database';
 
 const mockTransaction = { executeAsync: jest.fn() };
-const mockConnection = { executeAsync: jest.fn(), transaction: jest.fn(), close: jest.fn() };
+const mockConnection = {
+  execute: jest.fn(),
+  executeAsync: jest.fn(),
+  transaction: jest.fn(),
+  close: jest.fn(),
+};
 
 jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn(() => mockConnection) }));
 
@@ -18,6 +23,21 @@ test('opens the file that installed versions already use', () => {
   createDatabase().open();
 
   expect(open).toHaveBeenCalledWith({ name: 'slideshows.sqlite', location: 'database' });
+});
+
+test.each(['temp_store = MEMORY', 'journal_mode = DELETE'])('opens with %s', (pragma) => {
+  createDatabase().open();
+
+  expect(mockConnection.execute).toHaveBeenCalledWith(`PRAGMA ${pragma}`);
+});
+
+test('closes an unreadable file, so that it can be opened again', () => {
+  mockConnection.execute.mockImplementationOnce(() => {
+    throw new Error('file is not a database');
+  });
+
+  expect(() => createDatabase().open()).toThrow('file is not a database');
+  expect(mockConnection.close).toHaveBeenCalledTimes(1);
 });
 
 test('binds the parameters and returns the rows', async () => {
@@ -57,4 +77,25 @@ test('closes the connection', () => {
   createDatabase().open().close();
 
   expect(mockConnection.close).toHaveBeenCalledTimes(1);
+});
+
+test('opens a new connection after a close', () => {
+  const database = createDatabase();
+  database.open().close();
+
+  database.open();
+
+  expect(open).toHaveBeenCalledTimes(2);
+});
+
+test('reuses a connection that was too busy to close', () => {
+  mockConnection.close.mockImplementationOnce(() => {
+    throw new Error('Database is busy with another operation');
+  });
+  const database = createDatabase();
+  database.open().close();
+
+  database.open();
+
+  expect(open).toHaveBeenCalledTimes(1);
 });

@@ -31,14 +31,39 @@ async function runTransaction<Result>(
   }
 }
 
+function openConnection(): NitroSQLiteConnection {
+  const connection = open({ name: DATABASE_FILE_NAME, location: DIRECTORY_NAMES.database });
+  try {
+    // Before Android 13, SQLite finds no temporary directory, so a large statement would fail.
+    connection.execute('PRAGMA temp_store = MEMORY');
+    // A file from an earlier version may be in WAL mode, whose log retains deleted text.
+    connection.execute('PRAGMA journal_mode = DELETE');
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  return connection;
+}
+
 export function createDatabase(): Database {
+  // Android can destroy the activity during a write and keep the process. The library refuses to
+  // close a busy connection or to open a second one, so the next `open` reuses it.
+  let unclosedConnection: NitroSQLiteConnection | null = null;
+
   return {
     open() {
-      const connection = open({ name: DATABASE_FILE_NAME, location: DIRECTORY_NAMES.database });
+      const connection = unclosedConnection ?? openConnection();
+      unclosedConnection = null;
       return {
         ...createExecutor(connection),
         transaction: (work) => runTransaction(connection, work),
-        close: () => connection.close(),
+        close() {
+          try {
+            connection.close();
+          } catch {
+            unclosedConnection = connection;
+          }
+        },
       };
     },
   };
