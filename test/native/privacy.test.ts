@@ -1,10 +1,19 @@
-import { readProjectFile } from './readProjectFile';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { dependencies } from '../../package.json';
+import { PROJECT_DIRECTORY, readProjectFile } from './readProjectFile';
 
 describe('Android', () => {
   const mainManifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
   const releaseManifest = readProjectFile('android/app/src/release/AndroidManifest.xml');
+  const libraryManifests = Object.keys(dependencies)
+    .map((packageName) => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
+    .filter((path) => existsSync(join(PROJECT_DIRECTORY, path)))
+    .map(readProjectFile);
   const permissionElements =
-    (mainManifest + releaseManifest).match(/<uses-permission[^>]+>/g) ?? [];
+    [mainManifest, releaseManifest, ...libraryManifests]
+      .join('')
+      .match(/<uses-permission[^>]+>/g) ?? [];
 
   function getPermissionNames({ isRemoved }: { isRemoved: boolean }) {
     return permissionElements
@@ -12,8 +21,16 @@ describe('Android', () => {
       .map((element) => element.match(/android\.permission\.(\w+)/)?.[1]);
   }
 
-  test('the release manifest requests only the microphone', () => {
-    expect(getPermissionNames({ isRemoved: false })).toEqual(['RECORD_AUDIO']);
+  test('the app and its packages request only the microphone, biometrics and vibration', () => {
+    const removedNames = getPermissionNames({ isRemoved: true });
+
+    const mergedNames = getPermissionNames({ isRemoved: false }).filter(
+      (name) => !removedNames.includes(name),
+    );
+
+    expect(new Set(mergedNames)).toEqual(
+      new Set(['RECORD_AUDIO', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']),
+    );
   });
 
   test.each(['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
