@@ -2,6 +2,7 @@ import type { Settings, ShowSummary } from '@/types/entities';
 import type { Services } from '@/types/services';
 import type { DatabaseConnection } from '@/types/storage';
 import type { AppStateStore } from './app/appStateStore';
+import { createDraftStore } from './app/draftStore';
 import { createFileStore } from './app/fileStore';
 import { createPermissionStore } from './app/permissionStore';
 import { createToastStore } from './app/toastStore';
@@ -73,6 +74,7 @@ export function createStores(services: Services, launchState: LaunchState) {
     services,
     appState,
     toasts,
+    drafts: createDraftStore(),
     files,
     settings,
     permissions,
