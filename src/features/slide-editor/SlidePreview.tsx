@@ -1,0 +1,48 @@
+import { useValue } from '@legendapp/state/react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { CaptionLabel } from '@/components/CaptionLabel';
+import { Icon } from '@/components/Icon';
+import { ImportProgress } from '@/components/ImportProgress';
+import { PhotoImage } from '@/components/PhotoImage';
+import { SlidePhoto } from '@/components/SlidePhoto';
+import { useFontScale } from '@/hooks/useFontScale';
+import { useStores } from '@/hooks/useStores';
+import type { Slide } from '@/types/entities';
+import { isPhotoUnavailable } from '@/utils/slideAvailability';
+import { getCaptionDraftKey } from './draftKeys';
+
+/** The whole photo, as the player displays it, with the caption as it is being typed. */
+export function SlidePreview({ slide }: { slide: Slide }) {
+  const { drafts, photoImport } = useStores();
+  const caption = useValue(() => drafts.getText(getCaptionDraftKey(slide.id))) ?? slide.caption;
+  const isReplacingPhoto = useValue(() => photoImport.state$.showId.get() === null);
+  const hasLargeText = useFontScale() > 1.3;
+
+  return (
+    <View className="flex-1 justify-end overflow-hidden rounded-card bg-control p-3">
+      {slide.photo && (
+        <View className="absolute inset-0">
+          <PhotoImage blurRadius={4} fileId={slide.photo.fileId} variant="lowResolution" />
+          <View className="absolute inset-0 bg-black/40" />
+        </View>
+      )}
+      {isPhotoUnavailable(slide) ? (
+        <View className="flex-1 items-center justify-center gap-2">
+          <Icon icon={ImageOff} size={32} tone="muted" />
+          <AppText className="text-center" tone="muted" weight="medium">
+            Photo unavailable
+          </AppText>
+        </View>
+      ) : (
+        <View className="absolute inset-0">
+          {/* The key keeps the previous photo from lingering while this one decodes. */}
+          <SlidePhoto key={slide.id} resizeMode="contain" slide={slide} variant="display" />
+        </View>
+      )}
+      {isReplacingPhoto && <ImportProgress className="absolute inset-x-3 top-3" />}
+      <CaptionLabel caption={caption} numberOfLines={hasLargeText ? 1 : 3} />
+    </View>
+  );
+}

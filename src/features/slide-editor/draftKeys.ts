@@ -1,0 +1,7 @@
+export function getCaptionDraftKey(slideId: string): string {
+  return `caption:${slideId}`;
+}
+
+export function getTagDraftKey(slideId: string): string {
+  return `tag:${slideId}`;
+}
