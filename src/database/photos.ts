@@ -1,7 +1,7 @@
 import type { Photo, PhotoStatus } from '@/types/entities';
 import type { SqlExecutor, StoredFile } from '@/types/storage';
 import { getPhotoFiles } from '@/utils/photoFiles';
-import { JSON_LIST } from './sqlFragments';
+import { JSON_LIST, selectJsonArray } from './sqlFragments';
 
 export interface NewPhoto extends Photo {
   assetId: string;
@@ -31,7 +31,12 @@ function getFilesOfRows(rows: readonly { fileId: string | null }[]): StoredFile[
 }
 
 export function selectAllPhotos(sql: SqlExecutor): Promise<PhotoRow[]> {
-  return sql.execute('SELECT assetId, status, fileId, isTracked FROM Photo');
+  return selectJsonArray(
+    sql,
+    `SELECT json_group_array(json_object(
+      'assetId', assetId, 'status', status, 'fileId', fileId, 'isTracked', isTracked
+    )) AS items FROM Photo`,
+  );
 }
 
 /** Orders `assetIds` by their earliest position in any show, so that covers come first. */

@@ -36,8 +36,11 @@ function toShowSummary(row: ShowSummaryRow): ShowSummary {
   return { ...row, isLocked: Boolean(row.isLocked) };
 }
 
+/** Most recently edited first. */
 export async function selectAllShowSummaries(sql: SqlExecutor): Promise<ShowSummary[]> {
-  const rows = await sql.execute<ShowSummaryRow>(`${SELECT_SUMMARIES} GROUP BY Show.id`);
+  const rows = await sql.execute<ShowSummaryRow>(
+    `${SELECT_SUMMARIES} GROUP BY Show.id ORDER BY Show.updatedAt DESC`,
+  );
   return rows.map(toShowSummary);
 }
 

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/types/storage';
 import { NEXT_POSITION } from './slideWrites';
-import { getTimestamp, JSON_LIST } from './sqlFragments';
+import { getTimestamp, JSON_LIST, selectJsonArray } from './sqlFragments';
 
 export interface CopySource {
   slideId: string;
@@ -16,33 +16,35 @@ export interface SlideCopy {
   narrationFileName: string | null;
 }
 
-const SELECT_SOURCES = `SELECT
-    Slide.id AS slideId, Slide.showId, Slide.photoAssetId, Narration.filePath AS narrationPath
-  FROM Slide LEFT JOIN Narration ON Narration.slideId = Slide.id`;
+function buildSourceQuery(slideQuery: string): string {
+  return `SELECT json_group_array(json_object(
+      'slideId', id, 'showId', showId, 'photoAssetId', photoAssetId,
+      'narrationPath', iif(narrationId IS NULL, NULL,
+        (SELECT filePath FROM Narration WHERE slideId = Source.id))
+    )) AS items
+    FROM (SELECT Slide.id, showId, photoAssetId, narrationId FROM Slide ${slideQuery}) AS Source`;
+}
 
 export function selectSourcesOfShow(sql: SqlExecutor, showId: string): Promise<CopySource[]> {
-  return sql.execute(`${SELECT_SOURCES} WHERE Slide.showId = ? ORDER BY Slide.position`, [showId]);
+  return selectJsonArray(sql, buildSourceQuery('WHERE showId = ? ORDER BY position'), [showId]);
 }
 
 export function selectSourcesById(
   sql: SqlExecutor,
   slideIds: readonly string[],
 ): Promise<CopySource[]> {
-  return sql.execute(`${SELECT_SOURCES} WHERE Slide.id IN ${JSON_LIST} ORDER BY Slide.position`, [
-    JSON.stringify(slideIds),
-  ]);
+  const query = buildSourceQuery(`WHERE id IN ${JSON_LIST} ORDER BY position`);
+  return selectJsonArray(sql, query, [JSON.stringify(slideIds)]);
 }
 
 /** Every slide that carries the tag, ordered by its show's `updatedAt` and then by `position`. */
 export function selectSourcesByTag(sql: SqlExecutor, nameKey: string): Promise<CopySource[]> {
-  return sql.execute(
-    `${SELECT_SOURCES} JOIN Show ON Show.id = Slide.showId
-    WHERE Slide.id IN (
-      SELECT slideId FROM Tag JOIN SlideTag ON SlideTag.tagId = Tag.id WHERE Tag.nameKey = ?
-    )
-    ORDER BY Show.updatedAt, Show.rowid, Slide.position`,
-    [nameKey],
+  const query = buildSourceQuery(
+    `CROSS JOIN Show ON Show.id = showId
+    WHERE Slide.id IN (SELECT slideId FROM Tag JOIN SlideTag ON tagId = Tag.id WHERE nameKey = ?)
+    ORDER BY Show.updatedAt, Show.rowid, position`,
   );
+  return selectJsonArray(sql, query, [nameKey]);
 }
 
 /** Appends the copies to `showId` in the given order, with their narration rows. */
@@ -80,9 +82,9 @@ export async function insertSlideTagCopies(
 ): Promise<void> {
   await sql.execute(
     `INSERT INTO SlideTag (slideId, tagId)
-    SELECT copy.value ->> 1, Source.tagId
-    FROM json_each(?) AS copy CROSS JOIN SlideTag AS Source ON Source.slideId = copy.value ->> 0
+    SELECT copy.value, Source.tagId
+    FROM json_each(?) AS copy CROSS JOIN SlideTag AS Source ON Source.slideId = copy.key
     ORDER BY Source.rowid`,
-    [JSON.stringify(copies.map((copy) => [copy.sourceId, copy.id]))],
+    [JSON.stringify(Object.fromEntries(copies.map(({ sourceId, id }) => [sourceId, id])))],
   );
 }

@@ -1,79 +1,64 @@
-import type { PhotoStatus, Slide } from '@/types/entities';
-import type { SqlExecutor } from '@/types/storage';
+import type { Slide } from '@/types/entities';
+import type { SqlExecutor, SqlValue } from '@/types/storage';
 import { getNarrationFile } from '@/utils/narrationFiles';
-import { JSON_LIST, SLIDE_TAG_NAMES } from './sqlFragments';
+import { JSON_LIST, SLIDE_TAG_NAMES, selectJsonArray } from './sqlFragments';
 
-interface SlideRow {
-  id: string;
-  photoAssetId: string;
-  durationSec: number;
-  caption: string;
-  photoStatus: PhotoStatus;
-  fileId: string;
-  width: number;
-  height: number;
-  narrationPath: string | null;
-  narrationDurationMs: number;
-  tagNames: string;
-}
-
-const SELECT_SLIDES = `SELECT
-    Slide.id, Slide.photoAssetId, Slide.durationSec, Slide.caption,
-    Photo.status AS photoStatus, Photo.fileId, Photo.width, Photo.height,
-    Narration.filePath AS narrationPath, Narration.durationMs AS narrationDurationMs,
-    ${SLIDE_TAG_NAMES} AS tagNames
+const SELECT_SLIDES = `SELECT json_group_array(json_object(
+    'id', Slide.id,
+    'photoAssetId', Slide.photoAssetId,
+    'photoStatus', Photo.status,
+    'photo', iif(Photo.status = 'ready',
+      json_object('fileId', Photo.fileId, 'width', Photo.width, 'height', Photo.height), NULL),
+    'durationSec', Slide.durationSec,
+    'caption', Slide.caption,
+    'narration', iif(Narration.id IS NULL, NULL,
+      json_object('fileName', Narration.filePath, 'durationMs', Narration.durationMs)),
+    'tagNames', json(${SLIDE_TAG_NAMES})
+  ) ORDER BY Slide.position) AS items
   FROM Slide
   CROSS JOIN Photo ON Photo.assetId = Slide.photoAssetId
   LEFT JOIN Narration ON Narration.slideId = Slide.id`;
 
-function toSlide(row: SlideRow): Slide {
-  return {
-    id: row.id,
-    photoAssetId: row.photoAssetId,
-    photoStatus: row.photoStatus,
-    photo:
-      row.photoStatus === 'ready'
-        ? { fileId: row.fileId, width: row.width, height: row.height }
-        : null,
-    durationSec: row.durationSec,
-    caption: row.caption,
-    narration:
-      row.narrationPath === null
-        ? null
-        : {
-            fileName: getNarrationFile(row.narrationPath).fileName,
-            durationMs: row.narrationDurationMs,
-          },
-    tagNames: JSON.parse(row.tagNames),
-  };
-}
-
-export async function selectSlidesOfShow(sql: SqlExecutor, showId: string): Promise<Slide[]> {
-  const rows = await sql.execute<SlideRow>(
-    `${SELECT_SLIDES} WHERE Slide.showId = ? ORDER BY Slide.position`,
-    [showId],
+async function selectSlidesWhere(
+  sql: SqlExecutor,
+  condition: string,
+  parameters: readonly SqlValue[],
+): Promise<Slide[]> {
+  const slides = await selectJsonArray<Slide>(
+    sql,
+    `${SELECT_SLIDES} WHERE ${condition}`,
+    parameters,
   );
-  return rows.map(toSlide);
+  for (const { narration } of slides) {
+    if (narration) {
+      narration.fileName = getNarrationFile(narration.fileName).fileName;
+    }
+  }
+  return slides;
 }
 
-/** Returns those of `slideIds` that belong to `showId`, in no particular order. */
-export async function selectSlides(
+export function selectSlidesOfShow(sql: SqlExecutor, showId: string): Promise<Slide[]> {
+  return selectSlidesWhere(sql, 'Slide.showId = ?', [showId]);
+}
+
+/** Returns those of `slideIds` that belong to `showId`. */
+export function selectSlides(
   sql: SqlExecutor,
   showId: string,
   slideIds: readonly string[],
 ): Promise<Slide[]> {
   // The unary plus keeps the planner on the primary key rather than scanning the whole show.
-  const rows = await sql.execute<SlideRow>(
-    `${SELECT_SLIDES} WHERE Slide.id IN ${JSON_LIST} AND +Slide.showId = ?`,
-    [JSON.stringify(slideIds), showId],
-  );
-  return rows.map(toSlide);
+  return selectSlidesWhere(sql, `Slide.id IN ${JSON_LIST} AND +Slide.showId = ?`, [
+    JSON.stringify(slideIds),
+    showId,
+  ]);
 }
 
-export async function selectSlideOrder(sql: SqlExecutor, showId: string): Promise<string[]> {
-  const rows = await sql.execute<{ id: string }>(
-    'SELECT id FROM Slide WHERE showId = ? ORDER BY position',
+export function selectSlideOrder(sql: SqlExecutor, showId: string): Promise<string[]> {
+  return selectJsonArray(
+    sql,
+    `SELECT json_group_array(id) AS items
+    FROM (SELECT id FROM Slide WHERE showId = ? ORDER BY position)`,
     [showId],
   );
-  return rows.map(({ id }) => id);
 }

@@ -32,11 +32,14 @@ export async function openStores(services: Services): Promise<Stores> {
     // Dismissing the Undo toast commits the removal before the process can be killed.
     appState.onBackground(stores.toasts.dismissToast);
     appState.onForeground(() => refreshDeviceState(stores));
-    void stores.subscription.startTrialOnce();
     // After the trial, the paywall appears once at launch.
     void stores.subscription.requireEntitlement();
-    void stores.files.discardFiles(pendingFiles);
-    refreshDeviceState(stores);
+    // A timer lets the first frame go ahead of this work.
+    setTimeout(() => {
+      void stores.subscription.startTrialOnce();
+      void stores.files.discardFiles(pendingFiles);
+      refreshDeviceState(stores);
+    });
     return stores;
   } catch (error) {
     appState.dispose();

@@ -30,12 +30,15 @@ interface Dependencies {
 function getPhotoStatus(
   photo: PhotoRow,
   assetStatus: AssetStatus | undefined,
-  fileNames: ReadonlySet<string>,
+  fileNames: ReadonlySet<string> | null,
 ): PhotoStatus {
   if (photo.fileId === null) {
     return photo.status;
   }
-  if (!getPhotoFiles(photo.fileId).every(({ fileName }) => fileNames.has(fileName))) {
+  const hasCopy = fileNames
+    ? getPhotoFiles(photo.fileId).every(({ fileName }) => fileNames.has(fileName))
+    : photo.status !== 'unreadable';
+  if (!hasCopy) {
     return 'unreadable';
   }
   // Where the OS cannot tell, the copy keeps playing.
@@ -47,6 +50,8 @@ export function createPhotoAvailability(dependencies: Dependencies) {
   const { actions, fileSystem, permissions, photoLibrary, photoRestorer, writer } = dependencies;
   // A check must not overwrite a choice that the user made after it read the rows.
   const enqueue = pLimit(1);
+  // Listing the copies is slow, and only the app changes them, so once per launch is enough.
+  let hasCheckedFiles = false;
 
   function commitStatuses(states: readonly PhotoState[]): Promise<void> {
     return writer.commit(async (transaction) => {
@@ -60,7 +65,7 @@ export function createPhotoAvailability(dependencies: Dependencies) {
   async function updateStatuses() {
     // Rows are read before files are listed, so that a photo added in between is not seen as lost.
     const photos = await writer.runExclusive(selectAllPhotos);
-    const fileNames = new Set(await fileSystem.listFileNames('photos'));
+    const fileNames = hasCheckedFiles ? null : new Set(await fileSystem.listFileNames('photos'));
     const assetIds = photos
       .filter(({ isTracked, status }) => isTracked || status !== 'ready')
       .map(({ assetId }) => assetId);
@@ -86,6 +91,7 @@ export function createPhotoAvailability(dependencies: Dependencies) {
       }
     }
     await commitStatuses(changedStates);
+    hasCheckedFiles = true;
 
     const sortedIds = await writer.runExclusive((sql) =>
       sortAssetIdsByPosition(sql, Array.from(copylessPhotos.keys())),
@@ -102,7 +108,7 @@ export function createPhotoAvailability(dependencies: Dependencies) {
     }
   }
 
-  /** Marks a copy that failed to decode. The next check gives it another try. */
+  /** Marks a copy that failed to decode. The next check copies it again, or the next launch retries it. */
   async function reportUnreadablePhoto({ photoAssetId, photo }: Slide): Promise<void> {
     if (photo) {
       const state: PhotoState = {

@@ -10,15 +10,6 @@ interface ShowList {
 
 export type ShowListStore = ReturnType<typeof createShowListStore>;
 
-function sortShowIds(shows: Iterable<ShowSummary>): string[] {
-  return Array.from(shows)
-    .sort(
-      (first, second) =>
-        Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt),
-    )
-    .map(({ id }) => id);
-}
-
 /**
  * The summaries of all shows, as an immutable snapshot in which unchanged values keep their
  * identity. A `useValue` selector over these getters re-renders only when its own result changes.
@@ -26,25 +17,30 @@ function sortShowIds(shows: Iterable<ShowSummary>): string[] {
 export function createShowListStore(initialShows: readonly ShowSummary[]) {
   const list$ = observable(
     ObservableHint.opaque<ShowList>({
-      showIds: sortShowIds(initialShows),
+      showIds: initialShows.map(({ id }) => id),
       showsById: new Map(initialShows.map((show) => [show.id, show])),
     }),
   );
 
   /** Replaces the summaries of `showIds`. An identifier without a summary is a deleted show. */
   function replaceShows(showIds: readonly string[], shows: readonly ShowSummary[]): void {
+    if (showIds.length === 0) {
+      return;
+    }
     const previous = list$.peek();
     const showsById = new Map(previous.showsById);
-    const remainingIds = new Set(shows.map(({ id }) => id));
     for (const showId of showIds) {
-      if (!remainingIds.has(showId)) {
-        showsById.delete(showId);
-      }
+      showsById.delete(showId);
     }
     for (const show of shows) {
       showsById.set(show.id, show);
     }
-    const sortedIds = sortShowIds(showsById.values());
+    const editedIds = shows
+      .filter(({ id, updatedAt }) => updatedAt !== previous.showsById.get(id)?.updatedAt)
+      .map(({ id }) => id);
+    const sortedIds = editedIds.concat(
+      previous.showIds.filter((showId) => showsById.has(showId) && !editedIds.includes(showId)),
+    );
     const isSameOrder = areArraysEqual(sortedIds, previous.showIds);
     list$.set(
       ObservableHint.opaque({ showIds: isSameOrder ? previous.showIds : sortedIds, showsById }),

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { insertShow, type NewShow, touchShowsOfSlides } from '@/database/shows';
 import {
   type CopySource,
@@ -14,8 +13,6 @@ import { moveItems } from '@/utils/arrays';
 import { createId } from '@/utils/createId';
 import { createNarrationFile, getNarrationFile } from '@/utils/narrationFiles';
 import type { Commit } from './libraryWriter';
-
-const FILE_CONCURRENCY = 8;
 
 interface CopyRequest {
   sources: readonly CopySource[];
@@ -36,29 +33,16 @@ export type SlideCopier = ReturnType<typeof createSlideCopier>;
 
 /** Copies slides with their narration files: all of them, or none and no stray file. */
 export function createSlideCopier(files: FileStore, fileSystem: FileSystem) {
-  const limit = pLimit(FILE_CONCURRENCY);
-
   /** Maps source slide identifiers to file copies. A lost file must not block copying forever. */
   async function planFileCopies(sources: readonly CopySource[]): Promise<Map<string, FileCopy>> {
     const fileCopies = new Map<string, FileCopy>();
-    await Promise.all(
-      sources.map(async ({ slideId, narrationPath }) => {
-        const sourcePath = narrationPath && fileSystem.getPath(getNarrationFile(narrationPath));
-        if (sourcePath && (await limit(() => fileSystem.hasFile(sourcePath)))) {
-          fileCopies.set(slideId, { sourcePath, file: createNarrationFile(sourcePath) });
-        }
-      }),
-    );
+    for (const { slideId, narrationPath } of sources) {
+      const sourcePath = narrationPath && fileSystem.getPath(getNarrationFile(narrationPath));
+      if (sourcePath && (await fileSystem.hasFile(sourcePath))) {
+        fileCopies.set(slideId, { sourcePath, file: createNarrationFile(sourcePath) });
+      }
+    }
     return fileCopies;
-  }
-
-  async function copyFiles(fileCopies: readonly FileCopy[]): Promise<void> {
-    const operations = fileCopies.map(({ sourcePath, file }) =>
-      limit(() => fileSystem.copyFile(sourcePath, fileSystem.getPath(file))),
-    );
-    // A copy that is still running after a failure would create its file after the cleanup.
-    await Promise.allSettled(operations);
-    await Promise.all(operations);
   }
 
   /** Must run inside `runExclusive`, with `request.sources` read there. Returns the new slides. */
@@ -74,7 +58,9 @@ export function createSlideCopier(files: FileStore, fileSystem: FileSystem) {
     const claimedFiles = Array.from(fileCopies.values(), ({ file }) => file);
 
     await files.createFiles(claimedFiles, async () => {
-      await copyFiles(Array.from(fileCopies.values()));
+      for (const { sourcePath, file } of fileCopies.values()) {
+        await fileSystem.copyFile(sourcePath, fileSystem.getPath(file));
+      }
       await commit(async (transaction) => {
         if (newShow) {
           const cover = copies.find(({ sourceId }) => sourceId === newShow.coverSlideId);
