@@ -17,6 +17,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
   let file = new sqlJs.Database();
   let openConnection: DatabaseConnection | null = null;
   let isInTransaction = false;
+  let queue: Promise<unknown> = Promise.resolve();
   const queryLog: string[] = [];
 
   /** As on a phone, only the first statement of `sql` runs. */
@@ -48,14 +49,13 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
     }
   }
 
-  /** sql.js cannot reopen its file, so this resets the state that belongs to a connection. */
-  function closeConnection() {
-    if (openConnection) {
-      openConnection = null;
-      rollBack();
-      query('PRAGMA foreign_keys = OFF');
-      query('PRAGMA secure_delete = OFF');
-    }
+  /** sql.js cannot reopen its file, so this resets the state that belongs to a process. */
+  function resetProcessState() {
+    openConnection = null;
+    queue = Promise.resolve();
+    rollBack();
+    query('PRAGMA foreign_keys = OFF');
+    query('PRAGMA secure_delete = OFF');
   }
 
   function open(): DatabaseConnection {
@@ -63,14 +63,15 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       throw new Error('open: the database is already open');
     }
     const isProcessAlive = faults.trackProcess();
-    let queue: Promise<unknown> = Promise.resolve();
-    let queueLength = 0;
 
     function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-      queueLength += 1;
-      const result = queue.then(work).finally(() => {
-        queueLength -= 1;
-      });
+      if (!isProcessAlive()) {
+        return waitForever();
+      }
+      if (openConnection !== connection) {
+        return Promise.reject(new Error('enqueue: the connection is closed'));
+      }
+      const result = queue.then(work);
       queue = result.catch(() => {});
       return result;
     }
@@ -78,9 +79,6 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
     async function execute<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
       if (!isProcessAlive()) {
         return waitForever();
-      }
-      if (openConnection !== connection) {
-        throw new Error(`execute: the connection is closed: ${sql}`);
       }
       queryLog.push(sql);
       const isWrite = WRITE_STATEMENT.test(sql);
@@ -107,7 +105,7 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
         await execute('COMMIT');
         return result;
       } catch (error) {
-        if (openConnection === connection) {
+        if (isProcessAlive()) {
           rollBack();
         }
         throw error;
@@ -120,22 +118,18 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       execute: (sql, parameters) => enqueue(() => execute(sql, parameters)),
       transaction: (work) => enqueue(() => runTransaction(work)),
       close() {
-        if (openConnection !== connection) {
-          return;
+        if (openConnection === connection) {
+          openConnection = null;
         }
-        if (queueLength > 0) {
-          throw new Error(`close: the database is busy with ${queueLength} operations`);
-        }
-        closeConnection();
       },
     };
     openConnection = connection;
     return connection;
   }
 
-  /** Replaces the file's content. An open connection is closed. */
+  /** Replaces the file's content. No connection may be in use. */
   function importBytes(bytes: Uint8Array) {
-    closeConnection();
+    resetProcessState();
     file.close();
     file = new sqlJs.Database(bytes.slice());
   }
@@ -156,6 +150,6 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
     importBytes,
     corrupt: () => importBytes(new Uint8Array(4096).fill(0x5a)),
   };
-  faults.subscribeToKill(closeConnection);
+  faults.subscribeToKill(resetProcessState);
   return database;
 }

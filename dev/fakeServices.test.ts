@@ -52,12 +52,11 @@ test('a kill during a copy leaves a partial file that the old process cannot del
   expect(fakes.fileSystem.getFile(fileSystem.getPath(COPY))).toEqual({ type: 'partial' });
 });
 
-test('reopening the database resets its pragmas', async () => {
-  const { services, connection } = await openConnection();
+test('a new process starts with the default pragmas', async () => {
+  const { fakes, connection } = await openConnection();
   await connection.execute('PRAGMA foreign_keys = ON');
-  connection.close();
 
-  const rows = await services.database.open().execute('PRAGMA foreign_keys');
+  const rows = await fakes.startProcess().database.open().execute('PRAGMA foreign_keys');
 
   expect(rows).toEqual([{ foreign_keys: 0 }]);
 });

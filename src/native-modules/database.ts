@@ -46,23 +46,28 @@ function openConnection(): NitroSQLiteConnection {
 }
 
 export function createDatabase(): Database {
-  // Android can destroy the activity during a write and keep the process. The library refuses to
-  // close a busy connection or to open a second one, so the next `open` reuses it.
-  let unclosedConnection: NitroSQLiteConnection | null = null;
+  // Android can remount the app during a write. The library can neither close a busy connection
+  // nor open a second one, so its connection lasts as long as the process.
+  let libraryConnection: NitroSQLiteConnection | null = null;
 
   return {
     open() {
-      const connection = unclosedConnection ?? openConnection();
-      unclosedConnection = null;
+      libraryConnection ??= openConnection();
+      let connection: NitroSQLiteConnection | null = libraryConnection;
+
+      function requireConnection(): NitroSQLiteConnection {
+        if (!connection) {
+          throw new Error('requireConnection: the connection is closed');
+        }
+        return connection;
+      }
+
       return {
-        ...createExecutor(connection),
-        transaction: (work) => runTransaction(connection, work),
+        execute: async (sql, parameters) =>
+          createExecutor(requireConnection()).execute(sql, parameters),
+        transaction: async (work) => runTransaction(requireConnection(), work),
         close() {
-          try {
-            connection.close();
-          } catch {
-            unclosedConnection = connection;
-          }
+          connection = null;
         },
       };
     },

@@ -11,11 +11,12 @@ export interface DatabaseConnection extends SqlExecutor {
    * queue, so `work` must use `transaction`: awaiting the connection inside it deadlocks.
    */
   transaction<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Work that is already queued finishes, ahead of the next connection's. Later calls reject. */
   close(): void;
 }
 
 export interface Database {
-  /** Opens the database file, creating it if absent. Throws while a connection is open. */
+  /** Opens the database file, creating it if absent. The previous connection must be closed. */
   open(): DatabaseConnection;
 }
 
