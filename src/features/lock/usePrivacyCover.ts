@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
-import type { AppStateMonitor } from '@/types/device';
+import type { AppStateEvent, AppStateMonitor } from '@/types/device';
 
 /** Removes the app-switcher cover only after a render, by which time any lock screen is mounted. */
 export function usePrivacyCover(monitor: AppStateMonitor): void {
-  const [isRevealPending, setIsRevealPending] = useState(true);
+  // A new object for each event, because `active` can follow `active`.
+  const [lastEvent, setLastEvent] = useState<{ type: AppStateEvent }>({ type: 'active' });
 
-  useEffect(() => monitor.subscribe((event) => setIsRevealPending(event === 'active')), [monitor]);
+  useEffect(() => monitor.subscribe((type) => setLastEvent({ type })), [monitor]);
 
   useEffect(() => {
-    if (isRevealPending) {
+    if (lastEvent.type === 'active') {
       monitor.revealContent();
-      setIsRevealPending(false);
     }
-  }, [isRevealPending, monitor]);
+  }, [lastEvent, monitor]);
 }
