@@ -17,6 +17,8 @@ export function GrowingTextInput(props: Props) {
         aria-hidden
         className={`opacity-0 ${props.textClassName}`}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // Android's default strategy for Text breaks lines differently from an input.
+        textBreakStrategy="simple"
       >
         {`${props.value || props.placeholder} `}
       </Text>

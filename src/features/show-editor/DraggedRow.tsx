@@ -36,7 +36,7 @@ export function DraggedRow({ slideId, index, height, startOffset, dragValues }: 
           style={[FLOATING_SHADOW, { height }]}
         >
           {slide && <SlideSummary index={index} slide={slide} />}
-          <View className="w-12 items-center pl-2">
+          <View className="w-10 items-center">
             <Icon icon={GripHorizontal} />
           </View>
         </View>

@@ -25,7 +25,7 @@ export function DurationSheet({ slideIds }: { slideIds: readonly string[] }) {
   }
 
   return (
-    <Sheet title={`Time ${slideCountText}`}>
+    <Sheet title={`Duration of ${slideCountText}`}>
       <View className="gap-3 px-4 pb-2">
         <DurationPicker durationSec={durationSec} onChange={setDurationSec} />
         <Button onPress={saveDuration} title="Set duration" />

@@ -22,6 +22,7 @@ export function PhotoBanners() {
       {isAccessLimited && (
         <Banner icon={Images} message="Stillroom has access to only some of your photos">
           <Button
+            className="shrink"
             onPress={photoAvailability.selectMorePhotos}
             size="inline"
             title="Select more photos"
@@ -32,6 +33,7 @@ export function PhotoBanners() {
       {missingPhotoCount > 0 && (
         <Banner icon={ImageOff} message={formatMissingPhotos(missingPhotoCount)}>
           <Button
+            className="shrink"
             onPress={photoAvailability.keepSavedCopies}
             size="inline"
             title="Keep saved copies"

@@ -5,7 +5,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -73,7 +73,7 @@ export function SelectionToolbar({ selection }: { selection: SlideSelection }) {
         <AppText aria-live="polite" className="pt-2.5 text-center" size="footnote" tone="muted">
           {slideIds.length > 0 ? `${slideCountText} selected` : 'Select slides'}
         </AppText>
-        <ScrollView bounces={false} contentContainerClassName="grow px-2" horizontal>
+        <View className="flex-row flex-wrap px-2">
           {actions.map(({ icon, title, run, tone }) => (
             <Touchable
               className="min-h-14 min-w-14 grow items-center justify-center gap-1 px-2 py-2"
@@ -88,7 +88,7 @@ export function SelectionToolbar({ selection }: { selection: SlideSelection }) {
               </AppText>
             </Touchable>
           ))}
-        </ScrollView>
+        </View>
       </View>
     </View>
   );

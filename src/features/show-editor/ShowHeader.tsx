@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Play from 'lucide-react-native/icons/play';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -15,7 +15,8 @@ import { PhotoBanners } from './PhotoBanners';
 import { ShowLockSwitch } from './ShowLockSwitch';
 import { ShowTitle } from './ShowTitle';
 
-const MIN_BUTTON_WIDTH = 138;
+/** The window width from which both buttons fit at equal widths, at the default text size. */
+const EQUAL_BUTTONS_MIN_WIDTH = 370;
 
 /** "24 slides · 2:40 · 6 narrated". */
 function formatSummary(slides: readonly Slide[]): string {
@@ -31,7 +32,8 @@ export function ShowHeader() {
   const hasSlides = useValue(() => openShow.getSlideIds().length > 0);
   const summary = useValue(() => formatSummary(openShow.getSlides()));
   const isPlayable = useValue(() => !openShow.getSlides().every(isPhotoUnavailable));
-  const buttonStyle = { flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
+  const relativeWidth = useWindowDimensions().width / useFontScale();
+  const buttonClassName = relativeWidth >= EQUAL_BUTTONS_MIN_WIDTH ? 'flex-1' : 'shrink grow';
   if (!show) {
     return null;
   }
@@ -48,26 +50,23 @@ export function ShowHeader() {
         </AppText>
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <View className="shrink grow" style={buttonStyle}>
-          <Button
-            accessibilityHint={isPlayable ? undefined : disabledReason}
-            className="grow"
-            disabled={!isPlayable}
-            icon={Play}
-            isIconFilled
-            onPress={() => playShow(show.id)}
-            title="Play"
-            variant={isPlayable ? 'primary' : 'secondary'}
-          />
-        </View>
-        <View className="shrink grow" style={buttonStyle}>
-          <Button
-            icon={ImagePlus}
-            onPress={() => photoImport.importIntoShow(show.id)}
-            title="Add photos"
-            variant={isPlayable ? 'secondary' : 'primary'}
-          />
-        </View>
+        <Button
+          className={buttonClassName}
+          accessibilityHint={isPlayable ? undefined : disabledReason}
+          disabled={!isPlayable}
+          icon={Play}
+          isIconFilled
+          onPress={() => playShow(show.id)}
+          title="Play"
+          variant={isPlayable ? 'primary' : 'secondary'}
+        />
+        <Button
+          className={buttonClassName}
+          icon={ImagePlus}
+          onPress={() => photoImport.importIntoShow(show.id)}
+          title="Add photos"
+          variant={isPlayable ? 'secondary' : 'primary'}
+        />
       </View>
       <ShowLockSwitch show={show} />
       <PhotoBanners />

@@ -27,7 +27,8 @@ export function ShowTitle({ show }: { show: ShowSummary }) {
     save: (text) => showActions.renameShow(show.id, normalizeTitle(text) || originalTitle),
   });
   const title = normalizeTitle(draft.text) || originalTitle;
-  const isLarge = countCodePoints(title) * useFontScale() <= MAX_LARGE_TITLE_LENGTH;
+  const hasLargeText = useFontScale() > 1.3;
+  const isLarge = !hasLargeText && countCodePoints(title) <= MAX_LARGE_TITLE_LENGTH;
 
   async function beginEditing(): Promise<void> {
     if (await subscription.requireEntitlement()) {

@@ -18,6 +18,7 @@ const ROW_TEXT_HEIGHT = 44;
 const TOAST_CLEARANCE = 68;
 /** Longer than the distance at which a scroll or a swipe begins, so that those win. */
 const DRAG_ACTIVATION_DISTANCE = 14;
+const AUTOSCROLL_THRESHOLD = 32;
 const DROP_SPRING = { damping: 42, mass: 1, stiffness: 520, energyThreshold: 1e-4 };
 
 interface Props {
@@ -54,7 +55,7 @@ export function SlideList({ selection, isImporting }: Props) {
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         animationConfig={DROP_SPRING}
         autoscrollSpeed={3 * rowHeight}
-        autoscrollThreshold={rowHeight}
+        autoscrollThreshold={AUTOSCROLL_THRESHOLD}
         containerStyle={{ flex: 1 }}
         contentContainerStyle={{
           flexGrow: 1,

@@ -95,7 +95,7 @@ export const SlideRow = memo(function SlideRow(props: Props) {
               {...accessibilityActions}
               accessible
               aria-label={`Reorder slide ${index + 1}`}
-              className="w-14 touch-none items-center justify-center"
+              className="w-12 touch-none items-center justify-center pr-2"
               onResponderGrant={onBeginDrag}
               onStartShouldSetResponder={() => true}
               role="button"

@@ -16,8 +16,9 @@ import { UnavailablePhotoBanner } from './UnavailablePhotoBanner';
 import { useNarrationController } from './useNarrationController';
 import { useSlideCommands } from './useSlideCommands';
 
-/** The preview's share of the window height in portrait, which leaves room for every card. */
-const PREVIEW_HEIGHT_RATIO = 0.34;
+/** In portrait the preview takes the height that the bar and the cards leave, or this share. */
+const MIN_PREVIEW_HEIGHT_RATIO = 0.34;
+const CONTROLS_HEIGHT = 550;
 /** The space between the caret and the keyboard, in which the tag suggestions stay visible. */
 const KEYBOARD_CLEARANCE = 72;
 
@@ -29,6 +30,7 @@ export function SlideForm({ slide }: { slide: Slide }) {
   const { width, height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   const isLandscape = width > height;
+  const previewHeight = Math.max(height - CONTROLS_HEIGHT, height * MIN_PREVIEW_HEIGHT_RATIO);
 
   function openMenu(): void {
     overlay.present(<SlideMenu commands={commands} slide={slide} />);
@@ -51,7 +53,7 @@ export function SlideForm({ slide }: { slide: Slide }) {
         >
           <View className="w-full max-w-content gap-2.5 self-center px-4" style={{ paddingBottom }}>
             {!isLandscape && (
-              <View style={{ height: Math.round(height * PREVIEW_HEIGHT_RATIO) }}>
+              <View style={{ height: previewHeight }}>
                 <SlidePreview slide={slide} />
               </View>
             )}

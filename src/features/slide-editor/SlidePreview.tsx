@@ -13,7 +13,15 @@ import type { Slide } from '@/types/entities';
 import { isPhotoUnavailable } from '@/utils/slideAvailability';
 import { getCaptionDraftKey } from './draftKeys';
 
-/** The whole photo, as the player displays it, with the caption as it is being typed. */
+const MAX_FILLING_ASPECT_RATIO = 1.6;
+
+/** A photo of about the frame's shape fills it. Any other would lose too much to cropping. */
+function getResizeMode({ photo }: Slide): 'cover' | 'contain' {
+  const aspectRatio = photo ? photo.width / photo.height : 1;
+  return aspectRatio > 1 && aspectRatio <= MAX_FILLING_ASPECT_RATIO ? 'cover' : 'contain';
+}
+
+/** The photo, with the caption as it is being typed. */
 export function SlidePreview({ slide }: { slide: Slide }) {
   const { drafts, photoImport } = useStores();
   const caption = useValue(() => drafts.getText(getCaptionDraftKey(slide.id))) ?? slide.caption;
@@ -23,7 +31,7 @@ export function SlidePreview({ slide }: { slide: Slide }) {
   return (
     <View className="flex-1 justify-end overflow-hidden rounded-card bg-control p-3">
       {slide.photo && (
-        <View className="absolute inset-0">
+        <View className="absolute -inset-3">
           <PhotoImage blurRadius={4} fileId={slide.photo.fileId} variant="lowResolution" />
           <View className="absolute inset-0 bg-black/40" />
         </View>
@@ -38,11 +46,16 @@ export function SlidePreview({ slide }: { slide: Slide }) {
       ) : (
         <View className="absolute inset-0">
           {/* The key keeps the previous photo from lingering while this one decodes. */}
-          <SlidePhoto key={slide.id} resizeMode="contain" slide={slide} variant="display" />
+          <SlidePhoto
+            key={slide.id}
+            resizeMode={getResizeMode(slide)}
+            slide={slide}
+            variant="display"
+          />
         </View>
       )}
       {isReplacingPhoto && <ImportProgress className="absolute inset-x-3 top-3" />}
-      <CaptionLabel caption={caption} numberOfLines={hasLargeText ? 1 : 3} />
+      <CaptionLabel caption={caption} numberOfLines={hasLargeText ? 2 : 3} />
     </View>
   );
 }

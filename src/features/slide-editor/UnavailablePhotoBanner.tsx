@@ -19,6 +19,7 @@ export function UnavailablePhotoBanner({ slide, commands }: Props) {
     <Banner icon={ImageOff} message={`${reason}, so this slide is skipped when the show plays.`}>
       {hasSavedCopy && (
         <Button
+          className="shrink"
           onPress={photoAvailability.keepSavedCopies}
           size="inline"
           title="Keep saved copies"
