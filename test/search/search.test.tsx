@@ -120,7 +120,18 @@ describe('locked shows', () => {
     await app.leaveApp();
     await app.returnToApp();
 
-    expect(getSlideResults()).toEqual(['Café on the corner']);
+    expect(screen.getByRole('switch', { name: 'Include locked shows' })).not.toBeChecked();
+    expect(screen.queryByText(/Our café|anniversary/)).toBeNull();
+  });
+
+  test('leaving the app clears a query that can name one of their tags', async () => {
+    const app = await searchFor('');
+    await includeLockedShows(app);
+    await app.press('Search for anniversary');
+
+    await app.leaveApp();
+
+    expect(screen.getByLabelText('Search titles, captions and tags')).toHaveDisplayValue('');
   });
 
   test('are excluded from the next search', async () => {

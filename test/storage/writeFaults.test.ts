@@ -1,4 +1,5 @@
 import { observe } from '@legendapp/state';
+import { createNarrationRecorder } from '@/systems/narration/narrationRecorder';
 import { createTestStores } from '../support/createTestStores';
 import { expectConsistentStorage, readLibrary } from './libraryState';
 
@@ -16,6 +17,12 @@ const SHOWS = [
 ];
 const SLIDE_IDS = ['show-1-slide-1', 'show-1-slide-2'];
 
+function recordNarration(stores, slideId) {
+  const recorder = createNarrationRecorder(stores);
+  recorder.startRecording(slideId);
+  setTimeout(recorder.stopRecording, 2000);
+}
+
 /** Each of these either takes effect completely or not at all. */
 const OPERATIONS = {
   'import a photo'({ stores, fakes }) {
@@ -30,6 +37,8 @@ const OPERATIONS = {
     fakes.photoLibrary.picker.queue(['new']);
     stores.photoImport.replaceSlidePhoto(stores.openShow.getSlide('show-1-slide-3'));
   },
+  record: ({ stores }) => recordNarration(stores, 'show-1-slide-3'),
+  're-record': ({ stores }) => recordNarration(stores, SLIDE_IDS[0]),
   'delete a narration': ({ stores }) => stores.slideActions.setNarration(SLIDE_IDS[0], null),
   'duplicate a show': ({ stores }) => stores.copyActions.duplicateShow('show-1'),
   'duplicate a slide': ({ stores }) => stores.copyActions.duplicateSlide(SLIDE_IDS[0]),

@@ -53,7 +53,7 @@ function renderEmptyState(query: string): ReactElement {
   );
 }
 
-export function SearchResultList({ onSearch }: { onSearch: (query: string) => void }) {
+export function SearchResultList() {
   const { search } = useStores();
   const { openEditor } = useShowNavigation();
   const { bottom } = useSafeAreaInsets();
@@ -70,7 +70,7 @@ export function SearchResultList({ onSearch }: { onSearch: (query: string) => vo
         </Touchable>
       );
     }
-    return <TagResultRow onSearch={onSearch} tag={result} />;
+    return <TagResultRow onSearch={search.setQuery} tag={result} />;
   }
 
   return (

@@ -1,6 +1,7 @@
+import { useValue } from '@legendapp/state/react';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { AppTextInput } from '@/components/AppTextInput';
 import { Icon } from '@/components/Icon';
@@ -13,12 +14,12 @@ import { SearchResultList } from './SearchResultList';
 
 export function SearchScreen() {
   const { search } = useStores();
-  const [query, setQuery] = useState('');
+  const query = useValue(search.query$) ?? '';
 
   useEffect(() => {
-    void search.search(query);
-  }, [query, search]);
-  useEffect(() => search.closeSearch, [search]);
+    void search.setQuery('');
+    return search.closeSearch;
+  }, [search]);
 
   return (
     <Screen>
@@ -32,7 +33,7 @@ export function SearchScreen() {
             className="min-h-11 flex-1 p-0"
             label="Search titles, captions and tags"
             maxCodePoints={MAX_TITLE_LENGTH}
-            onChangeText={setQuery}
+            onChangeText={search.setQuery}
             placeholder="Titles, captions and tags"
             returnKeyType="search"
             role="searchbox"
@@ -43,13 +44,13 @@ export function SearchScreen() {
               icon={X}
               iconSize={18}
               label="Clear search"
-              onPress={() => setQuery('')}
+              onPress={() => search.setQuery('')}
               variant="plain"
             />
           )}
         </View>
       </NavigationBar>
-      <SearchResultList onSearch={setQuery} />
+      <SearchResultList />
     </Screen>
   );
 }

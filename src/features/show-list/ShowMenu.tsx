@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -15,10 +16,12 @@ import type { ShowSummary } from '@/types/entities';
 import { RenameDialog } from './RenameDialog';
 
 export function ShowMenu({ show }: { show: ShowSummary }) {
-  const { copyActions, showActions, subscription } = useStores();
+  const { copyActions, showActions, showList, subscription } = useStores();
   const { showOpenToast } = useShowNavigation();
   const { toggleLock, disabledReason } = useShowLock(show);
   const overlay = useOverlay();
+  // The cover blurs as soon as the show is locked, while the sheet is still closing.
+  const currentShow = useValue(() => showList.getShow(show.id)) ?? show;
 
   async function handleRename(): Promise<void> {
     if (await subscription.requireEntitlement()) {
@@ -52,7 +55,7 @@ export function ShowMenu({ show }: { show: ShowSummary }) {
   }
 
   return (
-    <Sheet header={<ShowRow show={show} />}>
+    <Sheet header={<ShowRow show={currentShow} />}>
       <MenuItem icon={Pencil} label="Rename" onPress={handleRename} />
       <MenuItem icon={Copy} label="Duplicate" onPress={handleDuplicate} />
       <MenuItem

@@ -35,7 +35,7 @@ export function createSearchStore(dependencies: Dependencies) {
     ObservableHint.opaque<{ results: SearchResults | null }>({ results: null }),
   );
   /** Null while no search is open. */
-  let query: string | null = null;
+  const query$ = observable<string | null>(null);
   /** Counting tags reads every tagged slide, so it is done once and not for each keystroke. */
   let cachedTags: readonly TagSummary[] | null = null;
   let requestCount = 0;
@@ -51,11 +51,11 @@ export function createSearchStore(dependencies: Dependencies) {
       .map(({ id }) => id);
   }
 
-  async function search(newQuery: string): Promise<void> {
-    query = newQuery;
+  async function setQuery(query: string): Promise<void> {
+    query$.set(query);
     requestCount += 1;
     const requestNumber = requestCount;
-    const words = getSearchKey(newQuery).split(' ').filter(Boolean);
+    const words = getSearchKey(query).split(' ').filter(Boolean);
 
     await toasts.runOrShowError("Couldn't search your shows", () =>
       writer.runExclusive(async (sql) => {
@@ -77,7 +77,7 @@ export function createSearchStore(dependencies: Dependencies) {
         const shows = showList
           .getShows()
           .filter(({ title }) => words.length > 0 && containsAll(getSearchKey(title), words));
-        setResults({ query: newQuery, shows, tags, slides });
+        setResults({ query, shows, tags, slides });
       }),
     );
   }
@@ -87,30 +87,33 @@ export function createSearchStore(dependencies: Dependencies) {
     requestCount += 1;
     cachedTags = null;
     setResults(null);
+    const query = query$.peek();
     if (query !== null) {
-      await search(query);
+      await setQuery(query);
     }
   }
 
   async function setIncludesLocked(includesLocked: boolean): Promise<void> {
     if (!includesLocked || (await authentication.authenticate('Search locked shows'))) {
-      includesLocked$.set(includesLocked && query !== null);
+      includesLocked$.set(includesLocked && query$.peek() !== null);
       await restartSearch();
     }
   }
 
   function closeSearch(): void {
-    query = null;
+    query$.set(null);
     void setIncludesLocked(false);
   }
 
   showList.onChange(() => {
-    if (query !== null) {
+    if (query$.peek() !== null) {
       void restartSearch();
     }
   });
   appState.onBackground(() => {
     if (includesLocked$.peek()) {
+      // The query can be a tag of a locked show.
+      query$.set('');
       void setIncludesLocked(false);
     }
   });
@@ -118,7 +121,8 @@ export function createSearchStore(dependencies: Dependencies) {
   return {
     includesLocked$,
     getResults: (): SearchResults | null => current$.get().results,
-    search,
+    query$,
+    setQuery,
     setIncludesLocked,
     closeSearch,
   };
