@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { PhotoImage } from '@/components/PhotoImage';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useStores } from '@/hooks/useStores';
 import type { PlaybackController } from '@/systems/playback/playbackController';
 import { FLOATING_SHADOW } from '@/theme/effects';
@@ -30,6 +31,7 @@ interface Props {
 export function EndScreen({ playback, bottomClearance, onClose }: Props) {
   const { openShow } = useStores();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const padding = useBarPadding();
   const show = useValue(openShow.getShow);
   const skippedCount = useSkippedSlideCount(playback);
@@ -38,14 +40,17 @@ export function EndScreen({ playback, bottomClearance, onClose }: Props) {
     return slides.length > 0 ? formatShowLength(slides.length, getTotalDurationMs(slides)) : null;
   });
   const coverFileId = summary === null ? null : (show?.coverFileId ?? null);
-  const coverSize = Math.min(Math.min(width, height) * COVER_RATIO, MAX_COVER_SIZE);
+  const isLandscape = width > height;
+  // Larger text takes its room from the cover.
+  const coverSize =
+    Math.min(Math.min(width, height) * COVER_RATIO, MAX_COVER_SIZE) / Math.max(fontScale, 1);
 
   return (
     <View className="flex-1" style={{ paddingBottom: bottomClearance }}>
       <PhotoBackdrop fileId={coverFileId} />
       <ScrollView contentContainerStyle={[{ flexGrow: 1 }, padding.top, padding.sides]}>
         <View
-          className={`grow items-center justify-center py-3 ${width > height ? 'flex-row gap-10' : 'gap-6'}`}
+          className={`grow items-center justify-center py-3 ${isLandscape ? 'flex-row gap-10' : 'gap-6'}`}
         >
           <View
             className="rounded-sheet bg-control"
@@ -59,7 +64,7 @@ export function EndScreen({ playback, bottomClearance, onClose }: Props) {
               )}
             </View>
           </View>
-          <View className="w-78 max-w-full shrink gap-3">
+          <View className={`max-w-full shrink gap-3 ${isLandscape ? 'w-96' : 'w-78'}`}>
             <View className="gap-1">
               <AppText
                 className="text-center"

@@ -17,7 +17,7 @@ export function ListeningBar({ playback, voice, hasButton, onHeightChange }: Pro
   const padding = useBarPadding();
   return (
     <View
-      className="flex-row items-center justify-center gap-4"
+      className="flex-row items-center justify-center gap-4 pt-2"
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       pointerEvents="box-none"
       style={[padding.bottom, padding.sides]}

@@ -10,7 +10,7 @@ export function MicrophoneButton({ voice }: { voice: VoiceController }) {
   const isListening = useValue(voice.isListening);
   return (
     <View className="h-11 w-11">
-      {isListening && <View className="absolute -inset-1.5 rounded-full bg-link/30" />}
+      {isListening && <View className="absolute -inset-1.5 rounded-full bg-link opacity-30" />}
       {isAvailable && (
         <IconButton
           icon={Mic}

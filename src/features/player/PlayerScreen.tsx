@@ -98,6 +98,7 @@ export function PlayerScreen({ navigation, route }: Props) {
             caption={slide.caption}
             key={slide.id}
             maxHeight={layout.captionMaxHeight}
+            onTap={controls.toggle}
           />
         )}
         <FadeView className="absolute inset-0" isVisible={hasEnded}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CaptionLabel } from '@/components/CaptionLabel';
@@ -7,20 +7,26 @@ import { MotionView } from '@/components/MotionView';
 import { FADE, SPRING } from '@/theme/effects';
 
 const SIDE_MARGIN = 16;
+/** With less room than one line needs, the caption waits until the controls hide. */
+const MIN_HEIGHT = 40;
 
 interface Props {
   caption: string;
   /** The distance from the bottom of the screen. */
   bottom: number;
   maxHeight: number;
+  onTap: () => void;
 }
 
 /** A caption that does not fit scrolls. Any other lets touches through to the photo. */
-export function SlideCaption({ caption, bottom, maxHeight }: Props) {
+export function SlideCaption({ caption, bottom, maxHeight, onTap }: Props) {
   const { left, right } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = contentHeight > maxHeight;
+  if (maxHeight < MIN_HEIGHT) {
+    return null;
+  }
 
   return (
     <View
@@ -46,7 +52,9 @@ export function SlideCaption({ caption, bottom, maxHeight }: Props) {
           scrollEnabled={isScrollable}
           style={{ maxHeight }}
         >
-          <CaptionLabel caption={caption} />
+          <Pressable accessible={false} onPress={onTap}>
+            <CaptionLabel caption={caption} />
+          </Pressable>
         </ScrollView>
       </MotionView>
     </View>

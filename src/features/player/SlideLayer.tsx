@@ -2,10 +2,10 @@ import { useValue } from '@legendapp/state/react';
 import { memo, useEffect, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { PhotoImage } from '@/components/PhotoImage';
 import { useStores } from '@/hooks/useStores';
 import type { PlaybackController } from '@/systems/playback/playbackController';
 import { getSlideDurationMs } from '@/utils/duration';
+import { DisplayPhoto } from './DisplayPhoto';
 import { PanAndZoom } from './PanAndZoom';
 import { PhotoBackdrop } from './PhotoBackdrop';
 import { getFittedSize } from './photoLayout';
@@ -48,6 +48,8 @@ export const SlideLayer = memo(function SlideLayer(props: Props) {
 
   return (
     <Animated.View
+      // Android would otherwise fade each child separately, and show the backdrop through the photo.
+      needsOffscreenAlphaCompositing
       style={[StyleSheet.absoluteFill, { zIndex: layerRole === 'visible' ? 1 : 0 }, opacityStyle]}
     >
       <PhotoBackdrop fileId={slide.photo.fileId} />
@@ -60,16 +62,14 @@ export const SlideLayer = memo(function SlideLayer(props: Props) {
             size={size}
             slideId={slideId}
           >
-            <PhotoImage
+            <DisplayPhoto
               fileId={slide.photo.fileId}
               onError={() => {
                 playback.skipSlide(slideId);
                 void photoAvailability.reportUnreadablePhoto(slide);
               }}
               onLoad={() => playback.dispatch({ type: 'photoDecoded', slideId })}
-              // Android would otherwise decode at the screen's size, which a zoom would blur.
-              resizeMethod="scale"
-              variant="display"
+              size={size}
             />
           </PanAndZoom>
         </Animated.View>

@@ -18,16 +18,14 @@ export function StatusLine({ playback, isOverPhoto }: Props) {
       pointerEvents="box-none"
       style={[padding.top, padding.sides]}
     >
-      <View className="w-15 shrink" pointerEvents="none" />
+      <View className="w-11" pointerEvents="none" />
       <View className="shrink grow items-center" pointerEvents="none">
         <ProgressDots
           className={`rounded-card px-2.5 py-1 ${isOverPhoto ? 'bg-neutral-900/70' : 'bg-transparent'}`}
           playback={playback}
         />
       </View>
-      <View className="min-w-15 items-end" pointerEvents="box-none">
-        <RateButton isCompact playback={playback} />
-      </View>
+      <RateButton isCompact playback={playback} />
     </View>
   );
 }

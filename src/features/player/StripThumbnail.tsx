@@ -7,7 +7,9 @@ import { useStores } from '@/hooks/useStores';
 import type { PlaybackController } from '@/systems/playback/playbackController';
 import { formatNumber } from '@/utils/format';
 
-export const THUMBNAIL_PITCH = 52;
+export const THUMBNAIL_PITCH = 48;
+/** Makes room for the larger, current thumbnail without changing the list's layout. */
+const NEIGHBOR_SHIFT = 6;
 
 interface Props {
   playback: PlaybackController;
@@ -18,9 +20,10 @@ interface Props {
 export const StripThumbnail = memo(function StripThumbnail({ playback, slideId, index }: Props) {
   const { openShow } = useStores();
   const slide = useValue(() => openShow.getSlide(slideId));
-  const isCurrent = useValue(() => playback.getState().index === index);
+  const side = useValue(() => Math.sign(index - playback.getState().index));
+  const isCurrent = side === 0;
   return (
-    <View style={{ width: THUMBNAIL_PITCH }}>
+    <View style={{ width: THUMBNAIL_PITCH, transform: [{ translateX: side * NEIGHBOR_SHIFT }] }}>
       <Touchable
         aria-selected={isCurrent}
         className="h-14 items-center justify-center"

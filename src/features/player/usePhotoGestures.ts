@@ -12,6 +12,7 @@ const MIN_ZOOMED_SCALE = 1.05;
 const MIN_PINCH_SCALE = 0.7;
 const DOUBLE_TAP_DELAY_MS = 250;
 const MAX_TAP_DISTANCE = 12;
+const AXIS_LOCK_DISTANCE = 6;
 const SWIPE_DISTANCE = 60;
 const CLOSE_DISTANCE = 140;
 /** A release counts as if the finger went on for this long, so that a short flick is enough. */
@@ -37,7 +38,7 @@ export function usePhotoGestures(options: Options) {
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
-  const dragMode = useSharedValue<'zoomed' | 'horizontal' | 'vertical'>('horizontal');
+  const dragMode = useSharedValue<'undecided' | 'zoomed' | 'horizontal' | 'vertical'>('undecided');
   const isPinching = useSharedValue(false);
 
   useEffect(() => {
@@ -81,17 +82,22 @@ export function usePhotoGestures(options: Options) {
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ numberOfPointers, velocityX, velocityY }) => {
-      const axis = Math.abs(velocityY) > Math.abs(velocityX) ? 'vertical' : 'horizontal';
-      dragMode.set(isZoomed || numberOfPointers > 1 ? 'zoomed' : axis);
+    .onStart(({ numberOfPointers }) => {
+      dragMode.set(isZoomed || numberOfPointers > 1 ? 'zoomed' : 'undecided');
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {
+      if (
+        dragMode.get() === 'undecided' &&
+        Math.hypot(translationX, translationY) > AXIS_LOCK_DISTANCE
+      ) {
+        dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'vertical' : 'horizontal');
+      }
       if (dragMode.get() === 'zoomed') {
         x.set(x.get() + changeX);
         y.set(y.get() + changeY);
       } else if (dragMode.get() === 'horizontal') {
         x.set(translationX * SWIPE_FOLLOW_RATIO);
-      } else {
+      } else if (dragMode.get() === 'vertical') {
         y.set(Math.max(translationY, 0));
         scale.set(1 - y.get() / frame.height / 2);
       }

@@ -10,8 +10,10 @@ import { getFittedSize } from './photoLayout';
 
 const GAP = 12;
 const STATUS_LINE_HEIGHT = 52;
-/** The height of a one-line toast at the default text size, with its margin. */
-const TOAST_HEIGHT = 60;
+/** The height of a two-line toast at the default text size, with its margin. */
+const TOAST_HEIGHT = 72;
+/** A long caption in large text scrolls rather than hide the whole photo. */
+const MAX_CAPTION_HEIGHT_RATIO = 0.4;
 /** The buttons bring their own contrast, so a bar may overlap the photo by this much untinted. */
 const OVERLAP_TOLERANCE = 16;
 
@@ -48,7 +50,10 @@ export function usePlayerLayout({ photo, areControlsVisible, isListening }: Opti
     photoSize,
     bottomClearance,
     captionBottom,
-    captionMaxHeight: Math.max(frame.height - captionBottom - topClearance - GAP, 0),
+    captionMaxHeight: Math.min(
+      frame.height - captionBottom - topClearance - GAP,
+      frame.height * MAX_CAPTION_HEIGHT_RATIO,
+    ),
     isTopOverPhoto: photoMargin < topClearance - GAP,
     isBottomOverPhoto: photoMargin < bottomBarHeight - OVERLAP_TOLERANCE,
     setTopBarHeight,

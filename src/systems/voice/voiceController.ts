@@ -69,6 +69,8 @@ export function createVoiceController(
       showPermissionToast('microphone');
     } else {
       isAvailable$.set(false);
+      // The note is among the controls, which are hidden during hands-free use.
+      toasts.showError('Voice control stopped working');
     }
   }
 
