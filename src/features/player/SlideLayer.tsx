@@ -50,7 +50,7 @@ export const SlideLayer = memo(function SlideLayer(props: Props) {
     <Animated.View
       // Android would otherwise fade each child separately, and show the backdrop through the photo.
       needsOffscreenAlphaCompositing
-      style={[StyleSheet.absoluteFill, { zIndex: layerRole === 'visible' ? 1 : 0 }, opacityStyle]}
+      style={[StyleSheet.absoluteFill, opacityStyle]}
     >
       <PhotoBackdrop fileId={slide.photo.fileId} />
       <View className="flex-1 items-center justify-center">

@@ -76,7 +76,7 @@ export function getAwaitedSlideId(state: PlayerState): string | null {
   return isAwaiting ? (getCurrentSlide(state)?.id ?? null) : null;
 }
 
-/** At most three: the photo that fades out, the visible one, and the one to decode next. */
+/** At most three, from bottom to top: the previous photo, the visible one and the upcoming one. */
 export function getMountedSlideIds(state: PlayerState): string[] {
   const upcomingIndex = isCurrentSlideVisible(state) ? getNextIndex(state) : state.index;
   const upcomingId = upcomingIndex === null ? undefined : state.slides[upcomingIndex]?.id;
