@@ -1,7 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/Icon';
 import { useStores } from '@/hooks/useStores';
 import { FLOATING_SHADOW } from '@/theme/effects';
@@ -17,16 +18,27 @@ interface Props {
   /** The row's offset in the list's content when the drag began. */
   startOffset: number;
   dragValues: DragValues;
+  onCancel: () => void;
 }
 
 /** The lifted row, drawn above the list: a long auto-scroll unmounts the list's own row. */
-export function DraggedRow({ slideId, index, height, startOffset, dragValues }: Props) {
+export function DraggedRow({ slideId, index, height, startOffset, dragValues, onCancel }: Props) {
   const { openShow } = useStores();
   const slide = useValue(() => openShow.getSlide(slideId));
-  const { hoverAnim, scrollOffset } = dragValues;
+  const { activeIndexAnim, hoverAnim, scrollOffset } = dragValues;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: startOffset + hoverAnim.value - scrollOffset.value }],
   }));
+
+  // When its rows change, as during an import, the list cancels a drag without calling `onDragEnd`.
+  useAnimatedReaction(
+    () => activeIndexAnim.value < 0,
+    (isCancelled) => {
+      if (isCancelled) {
+        scheduleOnRN(onCancel);
+      }
+    },
+  );
 
   return (
     <Animated.View aria-hidden pointerEvents="none" style={[OVERLAY_STYLE, positionStyle]}>

@@ -6,7 +6,7 @@ import { GrowingTextInput } from '@/components/GrowingTextInput';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useDraft } from '@/hooks/useDraft';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { normalizeTitle } from '@/systems/shows/showRules';
 import { MAX_TITLE_LENGTH, type ShowSummary } from '@/types/entities';
@@ -27,7 +27,7 @@ export function ShowTitle({ show }: { show: ShowSummary }) {
     save: (text) => showActions.renameShow(show.id, normalizeTitle(text) || originalTitle),
   });
   const title = normalizeTitle(draft.text) || originalTitle;
-  const hasLargeText = useFontScale() > 1.3;
+  const hasLargeText = useHasLargeText();
   const isLarge = !hasLargeText && countCodePoints(title) <= MAX_LARGE_TITLE_LENGTH;
 
   async function beginEditing(): Promise<void> {

@@ -28,7 +28,9 @@ interface Props {
 
 export function SlideList({ selection, isImporting }: Props) {
   const { openShow } = useStores();
-  const { slideIds, drag, dragValues, listProps } = useSlideDrag(useValue(openShow.getSlideIds));
+  const { slideIds, drag, dragValues, cancelDrag, listProps } = useSlideDrag(
+    useValue(openShow.getSlideIds),
+  );
   const [headerHeight, setHeaderHeight] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const rowHeight = ROW_PADDING + Math.ceil(ROW_TEXT_HEIGHT * Math.max(1, useFontScale()));
@@ -81,6 +83,7 @@ export function SlideList({ selection, isImporting }: Props) {
           dragValues={dragValues}
           height={rowHeight}
           index={drag.index}
+          onCancel={cancelDrag}
           slideId={drag.slideId}
           startOffset={getRowOffset(drag.index)}
         />

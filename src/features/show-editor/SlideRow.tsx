@@ -80,30 +80,34 @@ export const SlideRow = memo(function SlideRow(props: Props) {
         isEnabled={!isSelecting && !isDragged}
         onRemove={() => removal.removeSlides([slideId])}
       >
-        <View className="flex-row bg-background" style={{ height }}>
-          <Touchable
-            {...modeProps}
-            aria-valuetext={describeSlide(slide)}
-            className="flex-1 flex-row items-center pl-4"
-          >
-            <SlideSummary index={index} slide={slide} />
-            {isSelecting && <SelectionMark isSelected={isSelected} />}
-          </Touchable>
-          {!isSelecting && (
-            // A responder rather than a Pressable, whose press-in can arrive after a quick release.
-            <View
-              {...accessibilityActions}
-              accessible
-              aria-label={`Reorder slide ${index + 1}`}
-              className="w-12 touch-none items-center justify-center pr-2"
-              onResponderGrant={onBeginDrag}
-              onStartShouldSetResponder={() => true}
-              role="button"
+        {(isSwiping) => (
+          <View className="flex-row bg-background" style={{ height }}>
+            <Touchable
+              {...modeProps}
+              disabled={isSwiping}
+              isDimmedWhenDisabled={false}
+              aria-valuetext={describeSlide(slide)}
+              className="flex-1 flex-row items-center pl-4"
             >
-              <Icon icon={GripHorizontal} tone="muted" />
-            </View>
-          )}
-        </View>
+              <SlideSummary index={index} slide={slide} />
+              {isSelecting && <SelectionMark isSelected={isSelected} />}
+            </Touchable>
+            {!isSelecting && (
+              // A responder rather than a Pressable, whose press-in can arrive after a quick release.
+              <View
+                {...accessibilityActions}
+                accessible
+                aria-label={`Reorder slide ${index + 1}`}
+                className="w-12 touch-none items-center justify-center pr-2"
+                onResponderGrant={onBeginDrag}
+                onStartShouldSetResponder={() => true}
+                role="button"
+              >
+                <Icon icon={GripHorizontal} tone="muted" />
+              </View>
+            )}
+          </View>
+        )}
       </SwipeToRemove>
     </View>
   );

@@ -16,7 +16,8 @@ const SETTLE_TIMING = { duration: 160 };
 interface Props {
   isEnabled: boolean;
   onRemove: () => void;
-  children: ReactNode;
+  /** The row disables its press while `isSwiping`, so that releasing a swipe does not open it. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Swiping left slides `children` away and calls `onRemove`. Swiping right is left to navigation. */
@@ -62,9 +63,7 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: Props) {
             </AppText>
           </View>
         )}
-        <Animated.View style={offsetStyle}>{children}</Animated.View>
-        {/* Takes the pointer's release, which would otherwise press the row. */}
-        {isSwiping && <View className="absolute inset-0" />}
+        <Animated.View style={offsetStyle}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { DragEndParams, DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { useStores } from '@/hooks/useStores';
-import { areArraysEqual, moveItems } from '@/utils/arrays';
+import { moveItems } from '@/utils/arrays';
 
 export type DragValues = Parameters<
   NonNullable<DraggableFlatListProps<string>['onAnimValInit']>
@@ -16,7 +16,7 @@ interface SlideAtIndex {
 export function useSlideDrag(storedIds: readonly string[]) {
   const { services, slideActions } = useStores();
   const [dragValues, setDragValues] = useState<DragValues | null>(null);
-  const [drag, setDrag] = useState<(SlideAtIndex & { slideIds: string[] }) | null>(null);
+  const [drag, setDrag] = useState<SlideAtIndex | null>(null);
   const [drop, setDrop] = useState<SlideAtIndex | null>(null);
   const slideIds = useMemo(
     () => (drop ? moveItems(storedIds, [drop.slideId], drop.index) : [...storedIds]),
@@ -37,7 +37,7 @@ export function useSlideDrag(storedIds: readonly string[]) {
     const slideId = slideIds[index];
     if (slideId) {
       services.haptics.trigger('impact');
-      setDrag({ slideId, index, slideIds });
+      setDrag({ slideId, index });
     }
   }
 
@@ -56,8 +56,8 @@ export function useSlideDrag(storedIds: readonly string[]) {
   return {
     slideIds,
     dragValues,
-    // The list abandons a drag when its data changes, for example during an import.
-    drag: drag && areArraysEqual(drag.slideIds, slideIds) ? drag : null,
+    drag,
+    cancelDrag: (): void => setDrag(null),
     listProps: {
       onAnimValInit: setDragValues,
       onDragBegin: handleDragBegin,

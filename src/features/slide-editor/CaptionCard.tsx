@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GrowingTextInput } from '@/components/GrowingTextInput';
 import { useDraft } from '@/hooks/useDraft';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { MAX_CAPTION_LENGTH, type Slide } from '@/types/entities';
 import { countCodePoints } from '@/utils/text';
@@ -10,7 +10,7 @@ import { getCaptionDraftKey } from './draftKeys';
 
 export function CaptionCard({ slide }: { slide: Slide }) {
   const { slideActions } = useStores();
-  const hasLargeText = useFontScale() > 1.3;
+  const hasLargeText = useHasLargeText();
   const draft = useDraft({
     key: getCaptionDraftKey(slide.id),
     storedText: slide.caption,

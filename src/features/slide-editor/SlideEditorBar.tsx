@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import type { RouteParameters } from '@/types/routes';
 import { formatNumber } from '@/utils/format';
@@ -22,7 +22,7 @@ export function SlideEditorBar({ slideId, onOpenMenu }: Props) {
   const { openShow, services } = useStores();
   const navigation = useNavigation<NativeStackNavigationProp<RouteParameters, 'SlideEditor'>>();
   const slideIds = useValue(openShow.getSlideIds);
-  const hasLargeText = useFontScale() > 1.3;
+  const hasLargeText = useHasLargeText();
   const index = slideIds.indexOf(slideId);
 
   function formatPosition(slideIndex: number): string {

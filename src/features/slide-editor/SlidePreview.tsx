@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ImportProgress } from '@/components/ImportProgress';
 import { PhotoImage } from '@/components/PhotoImage';
 import { SlidePhoto } from '@/components/SlidePhoto';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import type { Slide } from '@/types/entities';
 import { isPhotoUnavailable } from '@/utils/slideAvailability';
@@ -26,7 +26,7 @@ export function SlidePreview({ slide }: { slide: Slide }) {
   const { drafts, photoImport } = useStores();
   const caption = useValue(() => drafts.getText(getCaptionDraftKey(slide.id))) ?? slide.caption;
   const isReplacingPhoto = useValue(() => photoImport.state$.showId.get() === null);
-  const hasLargeText = useFontScale() > 1.3;
+  const hasLargeText = useHasLargeText();
 
   return (
     <View className="flex-1 justify-end overflow-hidden rounded-card bg-control p-3">

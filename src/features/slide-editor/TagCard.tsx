@@ -40,10 +40,11 @@ export function TagCard({ slide }: { slide: Slide }) {
   return (
     <View className="rounded-card bg-surface py-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2 px-4">
-        {slide.tagNames.map((name) => (
+        {/* Keyed by index, so that a double tap cannot also remove the tag that moves up. */}
+        {slide.tagNames.map((name, index) => (
           <TagChip
             icon={X}
-            key={name}
+            key={index}
             label={`Remove tag ${name}`}
             name={name}
             onPress={() => slideActions.removeTag(slide.id, name)}

@@ -23,10 +23,11 @@ export function TagSuggestions({ text, excludedNames, onSelect }: Props) {
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
-        {names.map((name) => (
+        {/* Keyed by index, so that a double tap cannot also add the name that moves up. */}
+        {names.map((name, index) => (
           <TagChip
             icon={Plus}
-            key={name}
+            key={index}
             label={`Add tag ${name}`}
             name={name}
             onPress={() => onSelect(name)}
