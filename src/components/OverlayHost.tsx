@@ -8,7 +8,7 @@ import { MotionView } from './MotionView';
 
 interface Overlay {
   element: ReactElement;
-  scheme: ColorScheme;
+  scheme?: ColorScheme;
   key: number;
   isOpen: boolean;
 }
@@ -20,7 +20,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   const controller = useMemo(
     () => ({
-      present(element: ReactElement, scheme: ColorScheme): void {
+      present(element: ReactElement, scheme?: ColorScheme): void {
         Keyboard.dismiss();
         setOverlay((previous) => ({
           element,

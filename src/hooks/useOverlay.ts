@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, useContext, useMemo } from 'react';
-import { type ColorScheme, useScheme } from '@/theme/ThemeProvider';
+import { type ColorScheme, FixedSchemeContext } from '@/theme/ThemeProvider';
 
 interface OverlayController {
-  present(element: ReactElement, scheme: ColorScheme): void;
+  present(element: ReactElement, scheme?: ColorScheme): void;
   dismiss(): void;
 }
 
@@ -14,7 +14,7 @@ export const OverlayOpenContext = createContext(false);
 /** Presents one `Sheet` or `Dialog` at a time, in the caller's theme. Navigating dismisses it. */
 export function useOverlay() {
   const controller = useContext(OverlayContext);
-  const scheme = useScheme();
+  const scheme = useContext(FixedSchemeContext);
   if (!controller) {
     throw new Error('useOverlay: no OverlayHost is mounted');
   }

@@ -6,6 +6,9 @@ import colors from './colors.json';
 export type ColorScheme = keyof typeof colors;
 export type ColorToken = keyof typeof colors.dark;
 
+/** Undefined where the theme follows the system. */
+export const FixedSchemeContext = createContext<ColorScheme | undefined>(undefined);
+
 const SchemeContext = createContext<ColorScheme>('dark');
 
 function createVariables(scheme: ColorScheme): Record<string, string> {
@@ -26,11 +29,13 @@ export function ThemeProvider({ scheme, className = 'flex-1', children }: Props)
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const activeScheme = scheme ?? systemScheme;
   return (
-    <SchemeContext value={activeScheme}>
-      <View className={className} style={VARIABLES[activeScheme]} pointerEvents="box-none">
-        {children}
-      </View>
-    </SchemeContext>
+    <FixedSchemeContext value={scheme}>
+      <SchemeContext value={activeScheme}>
+        <View className={className} style={VARIABLES[activeScheme]} pointerEvents="box-none">
+          {children}
+        </View>
+      </SchemeContext>
+    </FixedSchemeContext>
   );
 }
 

@@ -22,7 +22,9 @@ export function formatDuration(durationMs: number): string {
 
 /** "24 slides · 2:40". */
 export function formatShowLength(slideCount: number, totalDurationMs: number): string {
-  return `${formatCount(slideCount, 'slide')} · ${formatDuration(totalDurationMs)}`;
+  return slideCount === 0
+    ? 'No slides yet'
+    : `${formatCount(slideCount, 'slide')} · ${formatDuration(totalDurationMs)}`;
 }
 
 /** "212 MB", "1.4 GB", in the decimal units that both platforms' storage settings use. */

@@ -10,19 +10,17 @@ import { clamp } from '@/utils/clamp';
 import { formatDuration } from '@/utils/format';
 import { isPhotoUnavailable } from '@/utils/slideAvailability';
 
-/** The window width that a row needs without tags, and for each tag, at the default text size. */
-const BASE_WIDTH = 230;
+/** The window width that a row needs by itself, for its narration and for each tag, at the default text size. */
+const BASE_WIDTH = 200;
+const NARRATION_WIDTH = 45;
 const TAG_WIDTH = 75;
 const MAX_VISIBLE_TAG_COUNT = 4;
 
 /** A row's thumbnail and its two lines of text. */
 export function SlideSummary({ slide, index }: { slide: Slide; index: number }) {
   const relativeWidth = useWindowDimensions().width / useFontScale();
-  const tagCapacity = clamp(
-    Math.floor((relativeWidth - BASE_WIDTH) / TAG_WIDTH),
-    0,
-    MAX_VISIBLE_TAG_COUNT,
-  );
+  const availableWidth = relativeWidth - BASE_WIDTH - (slide.narration ? NARRATION_WIDTH : 0);
+  const tagCapacity = clamp(Math.floor(availableWidth / TAG_WIDTH), 0, MAX_VISIBLE_TAG_COUNT);
   const hiddenTagCount = slide.tagNames.length - tagCapacity;
   const caption = isPhotoUnavailable(slide) ? '' : slide.caption.trim();
   const fallbackTitle = isPhotoUnavailable(slide) ? 'Photo unavailable' : `Slide ${index + 1}`;

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { ShowCover } from '@/components/ShowCover';
 import { Touchable } from '@/components/Touchable';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useShowNavigation } from '@/hooks/useShowNavigation';
 import { useStores } from '@/hooks/useStores';
@@ -25,7 +25,7 @@ export const ShowCard = memo(function ShowCard({ showId, size }: Props) {
   const { services, showList } = useStores();
   const { openEditor, playShow } = useShowNavigation();
   const overlay = useOverlay();
-  const hasLargeText = useFontScale() > 1.3;
+  const hasLargeText = useHasLargeText();
   const show = useValue(() => showList.getShow(showId));
   if (!show) {
     return null;
