@@ -1,7 +1,5 @@
 import { createEmitter } from './emitter';
 
-export type SystemPrompt<Request, Answer> = ReturnType<typeof createSystemPrompt<Request, Answer>>;
-
 /** System UI that waits for the user. A queued answer resolves it at once; otherwise it stays open. */
 export function createSystemPrompt<Request, Answer>() {
   const changes = createEmitter();

@@ -27,7 +27,9 @@ export function useDraft({ key, storedText, save, isSavedOnPause = true }: Optio
   function setText(newText: string): void {
     drafts.setDraft(key, newText, save);
     clearTimeout(saveTimer.current);
-    if (isSavedOnPause) {
+    if (!subscription.isEntitled()) {
+      void subscription.requireEntitlement();
+    } else if (isSavedOnPause) {
       saveTimer.current = setTimeout(() => drafts.saveDraft(key), SAVE_DELAY_MS);
     }
   }

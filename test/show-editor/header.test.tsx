@@ -177,3 +177,19 @@ describe('lock switch', () => {
     expect(screen.getByRole('switch', { name: 'Lock this show' })).toBeDisabled();
   });
 });
+
+test('a title that failed to save does not replace a later rename', async () => {
+  const app = await openShowEditor();
+  await app.press('Rename Trip');
+  await app.changeText('Title', 'Old draft');
+  app.faults.failNextWrite();
+  await app.press('Back');
+
+  await app.longPress('Open Trip');
+  await app.press('Rename');
+  await app.changeText('Title', 'Final');
+  await app.press('Save');
+  await app.press('Open Final');
+
+  expect(screen.getByRole('button', { name: 'Rename Final' })).toBeVisible();
+});

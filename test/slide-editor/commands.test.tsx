@@ -107,3 +107,12 @@ describe('unavailable photo', () => {
     expect(screen.getByRole('button', { name: 'Remove' })).toBeVisible();
   });
 });
+
+test('Remove offers Undo although the tag field holds a refused tag', async () => {
+  const app = await openSlideEditor();
+  await app.changeText('Add a tag', 'our first holiday together in portugal');
+
+  await chooseFromMenu(app, 'Remove');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});

@@ -17,23 +17,24 @@ import { LegalLinks } from './LegalLinks';
 import { PurchasePanel } from './PurchasePanel';
 
 export function PaywallScreen() {
-  const { purchases, subscription } = useStores();
+  const { appState, lock, purchases, subscription } = useStores();
   const navigation = useNavigation();
   const { status, detail } = useSubscriptionSummary();
   const isRequired = useValue(subscription.isPaywallRequired$);
   const isFocused = useIsFocused();
+  const isUserPresent = useValue(() => appState.isForeground$.get() && !lock.isLocked());
 
   useEffect(() => {
     purchases.clearOutcome();
     return subscription.handlePaywallClosed;
   }, [purchases, subscription]);
 
-  // Closing lets the action that led here continue.
+  // Closing lets the action that led here continue, which can open the microphone or the picker.
   useEffect(() => {
-    if (isRequired && isFocused && status === 'subscribed') {
+    if (isRequired && isFocused && isUserPresent && status === 'subscribed') {
       navigation.goBack();
     }
-  }, [isFocused, isRequired, navigation, status]);
+  }, [isFocused, isRequired, isUserPresent, navigation, status]);
 
   const messages = {
     subscribed: detail,

@@ -10,6 +10,7 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { normalizeTitle } from '@/systems/shows/showRules';
 import { MAX_TITLE_LENGTH, type ShowSummary } from '@/types/entities';
+import { getTitleDraftKey } from '@/utils/draftKeys';
 import { countCodePoints } from '@/utils/text';
 
 /** A longer title is set in the smaller size, so that it leaves room for the slides. */
@@ -22,7 +23,7 @@ export function ShowTitle({ show }: { show: ShowSummary }) {
   // An emptied title reverts to this one, not to a remnant that a pause in deleting has saved.
   const [originalTitle, setOriginalTitle] = useState(show.title);
   const draft = useDraft({
-    key: `title:${show.id}`,
+    key: getTitleDraftKey(show.id),
     storedText: show.title,
     save: (text) => showActions.renameShow(show.id, normalizeTitle(text) || originalTitle),
   });

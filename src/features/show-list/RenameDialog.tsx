@@ -5,9 +5,10 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { useStores } from '@/hooks/useStores';
 import { normalizeTitle } from '@/systems/shows/showRules';
 import { MAX_TITLE_LENGTH, type ShowSummary } from '@/types/entities';
+import { getTitleDraftKey } from '@/utils/draftKeys';
 
 export function RenameDialog({ show }: { show: ShowSummary }) {
-  const { showActions } = useStores();
+  const { drafts, showActions } = useStores();
   const overlay = useOverlay();
   const [text, setText] = useState(show.title);
 
@@ -15,6 +16,8 @@ export function RenameDialog({ show }: { show: ShowSummary }) {
   async function saveTitle(): Promise<void> {
     const title = normalizeTitle(text);
     if (title === '' || title === show.title || (await showActions.renameShow(show.id, title))) {
+      // A title that the editor failed to save must not replace this one later.
+      drafts.discardDraft(getTitleDraftKey(show.id));
       overlay.dismiss();
     }
   }

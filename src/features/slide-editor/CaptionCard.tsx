@@ -5,8 +5,8 @@ import { useDraft } from '@/hooks/useDraft';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { MAX_CAPTION_LENGTH, type Slide } from '@/types/entities';
+import { getCaptionDraftKey } from '@/utils/draftKeys';
 import { countCodePoints } from '@/utils/text';
-import { getCaptionDraftKey } from './draftKeys';
 
 export function CaptionCard({ slide }: { slide: Slide }) {
   const { slideActions } = useStores();

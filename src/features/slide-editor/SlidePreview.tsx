@@ -10,8 +10,8 @@ import { SlidePhoto } from '@/components/SlidePhoto';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import type { Slide } from '@/types/entities';
+import { getCaptionDraftKey } from '@/utils/draftKeys';
 import { isPhotoUnavailable } from '@/utils/slideAvailability';
-import { getCaptionDraftKey } from './draftKeys';
 
 const MAX_FILLING_ASPECT_RATIO = 1.6;
 

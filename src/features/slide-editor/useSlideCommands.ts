@@ -5,7 +5,7 @@ import { useStores } from '@/hooks/useStores';
 import type { NarrationController } from '@/systems/narration/narrationController';
 import type { Slide } from '@/types/entities';
 import type { RouteParameters } from '@/types/routes';
-import { getCaptionDraftKey, getTagDraftKey } from './draftKeys';
+import { getCaptionDraftKey, getTagDraftKey } from '@/utils/draftKeys';
 
 export type SlideCommands = ReturnType<typeof useSlideCommands>;
 
@@ -14,14 +14,11 @@ export function useSlideCommands(slide: Slide, narration: NarrationController) {
   const { copyActions, drafts, openShow, photoImport, removal, slideActions, toasts } = useStores();
   const navigation = useNavigation<NativeStackNavigationProp<RouteParameters, 'SlideEditor'>>();
   const { playShow } = useShowNavigation();
+  const draftKeys = [getCaptionDraftKey(slide.id), getTagDraftKey(slide.id)];
 
   /** A copy or a playback must include these edits, and a later write would end the Undo offer. */
   async function finishEdits(): Promise<void> {
-    await Promise.all([
-      narration.stopAudio(),
-      drafts.finishDraft(getCaptionDraftKey(slide.id)),
-      drafts.finishDraft(getTagDraftKey(slide.id)),
-    ]);
+    await Promise.all([narration.stopAudio(), ...draftKeys.map(drafts.finishDraft)]);
   }
 
   async function setAsCover(): Promise<void> {
@@ -54,6 +51,8 @@ export function useSlideCommands(slide: Slide, narration: NarrationController) {
 
   async function removeSlide(): Promise<void> {
     await finishEdits();
+    // Retrying a refused draft would end the Undo offer.
+    draftKeys.forEach(drafts.discardDraft);
     const slideIds = openShow.getSlideIds();
     const index = slideIds.indexOf(slide.id);
     const neighborId = slideIds[index + 1] ?? slideIds[index - 1];

@@ -1,7 +1,7 @@
 import { useDraft } from '@/hooks/useDraft';
 import { useStores } from '@/hooks/useStores';
+import { getTagDraftKey } from '@/utils/draftKeys';
 import { normalizeTagName } from '@/utils/tagName';
-import { getTagDraftKey } from './draftKeys';
 
 /** The tag field's text. A comma ends a tag, and a tag that was refused returns to the field. */
 export function useTagDraft(slideId: string) {

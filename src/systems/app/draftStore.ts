@@ -34,12 +34,16 @@ export function createDraftStore() {
     return false;
   }
 
+  function discardDraft(key: string): void {
+    drafts.delete(key);
+    texts$[key]?.delete();
+  }
+
   /** Saves the draft and deletes it, so that its field displays the stored text again. */
   async function finishDraft(key: string): Promise<void> {
     const draft = drafts.get(key);
     if (draft && (await saveDraft(key)) && drafts.get(key) === draft) {
-      drafts.delete(key);
-      texts$[key]?.delete();
+      discardDraft(key);
     }
   }
 
@@ -48,5 +52,6 @@ export function createDraftStore() {
     setDraft,
     saveDraft,
     finishDraft,
+    discardDraft,
   };
 }

@@ -13,8 +13,6 @@ interface Dependencies {
   toasts: ToastStore;
 }
 
-export type LockStore = ReturnType<typeof createLockStore>;
-
 /** Decides when the lock screen covers the app. */
 export function createLockStore(dependencies: Dependencies) {
   const { appState, authentication, openShow, settings, toasts } = dependencies;

@@ -6,7 +6,7 @@ export const MAX_RECORDING_MS = 5 * 60 * 1000;
 const MIN_RECORDING_MS = 300;
 const LEVEL_COUNT = 44;
 
-export type RecordingStatus = 'idle' | 'starting' | 'recording' | 'saving';
+type RecordingStatus = 'idle' | 'starting' | 'recording' | 'saving';
 
 /** Records one slide's narration at a time. Whatever stops a recording, the recording is kept. */
 export function createNarrationRecorder(stores: Stores) {

@@ -16,8 +16,6 @@ interface PurchaseState {
   outcome: PurchaseOutcome | null;
 }
 
-export type PurchaseStore = ReturnType<typeof createPurchaseStore>;
-
 /** Requests to the App Store or Google Play. One that outlasts its timeout still takes effect. */
 export function createPurchaseStore(
   billing: Billing,

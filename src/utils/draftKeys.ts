@@ -5,3 +5,7 @@ export function getCaptionDraftKey(slideId: string): string {
 export function getTagDraftKey(slideId: string): string {
   return `tag:${slideId}`;
 }
+
+export function getTitleDraftKey(showId: string): string {
+  return `title:${showId}`;
+}
