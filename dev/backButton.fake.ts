@@ -1,6 +1,7 @@
+import type { FakeAppStateMonitor } from './appStateMonitor.fake';
 import type { FaultInjector } from './faultInjector';
 
-export function createFakeBackButton(faults: FaultInjector) {
+export function createFakeBackButton(faults: FaultInjector, appState: FakeAppStateMonitor) {
   const listeners = new Set<() => boolean>();
   faults.subscribeToKill(() => listeners.clear());
 
@@ -9,6 +10,7 @@ export function createFakeBackButton(faults: FaultInjector) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    leaveApp: appState.leaveApp,
     /** Returns whether a listener consumed the press. */
     press: () => [...listeners].reverse().some((listener) => listener()),
   };

@@ -56,7 +56,7 @@ export async function createFakeServices({ platform = 'ios', wasmUrl }: FakeServ
     keepAwake: createFakeKeepAwake(faults),
     haptics: createFakeHaptics(),
     accessibility: createFakeAccessibility(faults),
-    backButton: createFakeBackButton(faults),
+    backButton: createFakeBackButton(faults, appStateMonitor),
     BlurView: FakeBlurView,
   } satisfies Services;
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,16 +10,12 @@ import { usePrivacyCover } from '@/features/lock/usePrivacyCover';
 import { useOpenedStores } from '@/hooks/useOpenedStores';
 import { StoresContext } from '@/hooks/useStores';
 import { NewerSchemaError } from '@/systems/stores';
-import { ThemeProvider, useScheme } from '@/theme/ThemeProvider';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 import type { Services } from '@/types/services';
 import { Navigator } from './Navigator';
 
 interface Props {
   services: Services;
-}
-
-function ThemedStatusBar() {
-  return <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />;
 }
 
 /** Renders nothing until the database, and with it the lock state, has been read. */
@@ -53,7 +49,6 @@ export function App({ services }: Props) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <ThemedStatusBar />
             <View className="flex-1 bg-background">
               <ErrorBoundary>
                 <Launcher

@@ -17,7 +17,7 @@ import { ShowListScreen } from '@/features/show-list/ShowListScreen';
 import { SlideEditorScreen } from '@/features/slide-editor/SlideEditorScreen';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useStores } from '@/hooks/useStores';
-import { useColors } from '@/theme/ThemeProvider';
+import { useColors, useStatusBarStyle } from '@/theme/ThemeProvider';
 import { isShowRoute, type RouteParameters } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -31,6 +31,7 @@ function Screens() {
   const { showAccess } = useStores();
   const overlay = useOverlay();
   const isMotionReduced = useReducedMotion();
+  const statusBarStyle = useStatusBarStyle();
   usePaywallPresentation();
   usePhotoAccessDialog();
 
@@ -44,7 +45,15 @@ function Screens() {
           }
         },
       }}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // A swipe from anywhere would compete with sliders and swipeable rows.
+        fullScreenGestureEnabled: false,
+        navigationBarHidden: false,
+        statusBarHidden: false,
+        statusBarStyle,
+      }}
     >
       <Stack.Screen component={ShowListScreen} name="ShowList" />
       <Stack.Screen component={SearchScreen} name="Search" />

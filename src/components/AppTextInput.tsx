@@ -28,6 +28,7 @@ export function AppTextInput({
       aria-label={label}
       className={`min-w-0 text-foreground outline-none ${textClassName} ${className}`}
       cursorColor={colors.link}
+      disableFullscreenUI
       importantForAutofill="no"
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -55,6 +55,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         <View
           aria-hidden={!isOpen}
           className="absolute inset-0"
+          collapsable={false}
           onAccessibilityEscape={controller.dismiss}
           // While closing, it absorbs the second tap of a double tap.
           pointerEvents={isOpen ? 'auto' : 'box-only'}

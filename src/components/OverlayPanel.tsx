@@ -17,13 +17,20 @@ interface Props {
 /** The animated surface that sheets and dialogs share. It stays above the keyboard. */
 export function OverlayPanel({ justifyContent, travelDistance, className, children }: Props) {
   const isOpen = useContext(OverlayOpenContext);
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const closedState = { opacity: 0, y: useReducedMotion() ? 0 : travelDistance };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       pointerEvents="box-none"
-      style={{ flex: 1, alignItems: 'center', justifyContent, paddingTop: top + 12 }}
+      style={{
+        flex: 1,
+        alignItems: 'center',
+        justifyContent,
+        paddingTop: top + 12,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
     >
       <MotionView
         animate={isOpen ? { opacity: 1, y: 0 } : closedState}

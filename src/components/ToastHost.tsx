@@ -19,7 +19,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const { lock, services, toasts } = useStores();
   const toast = useValue(() => (lock.isLocked() ? null : toasts.getToast()));
   const [offset, setOffset] = useState(0);
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const hiddenState = { opacity: 0, y: useReducedMotion() ? 0 : 24 };
 
   useEffect(() => {
@@ -35,7 +35,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
         aria-hidden={!toast}
         offset={{ opened: bottom + offset }}
         pointerEvents={toast ? 'box-none' : 'none'}
-        style={{ position: 'absolute', left: 16, right: 16, bottom: bottom + offset + 8 }}
+        style={{
+          position: 'absolute',
+          left: left + 16,
+          right: right + 16,
+          bottom: bottom + offset + 8,
+        }}
       >
         <AnimatePresence>
           {toast && (

@@ -7,5 +7,6 @@ export function createBackButton(): BackButton {
       const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
       return () => subscription.remove();
     },
+    leaveApp: () => BackHandler.exitApp(),
   };
 }

@@ -47,3 +47,8 @@ export function useScheme(): ColorScheme {
 export function useColors(): Record<ColorToken, string> {
   return colors[useScheme()];
 }
+
+/** For the navigator's options. React Native's `StatusBar` has no effect from iOS 27 on. */
+export function useStatusBarStyle(): 'light' | 'dark' {
+  return useScheme() === 'dark' ? 'light' : 'dark';
+}

@@ -62,4 +62,6 @@ export interface Accessibility {
 export interface BackButton {
   /** The latest listener runs first, and consumes the press by returning true. */
   subscribe(listener: () => boolean): Unsubscribe;
+  /** What the button does on the first screen. */
+  leaveApp(): void;
 }

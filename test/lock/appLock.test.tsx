@@ -161,9 +161,18 @@ describe('on return', () => {
     await leaveAndReturn(app);
 
     await app.pressBack();
+    await app.returnToApp();
     await unlock(app);
 
     expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+  });
+
+  test("Android's back button leaves the locked app", async () => {
+    const app = await renderApp({ ...LOCKED_APP, platform: 'android' });
+
+    await app.pressBack();
+
+    expect(app.appStateMonitor.isInBackground).toBe(true);
   });
 
   test('an import whose picker sent the app to the background finishes once', async () => {

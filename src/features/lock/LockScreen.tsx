@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect } from 'react';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,7 +10,6 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useStores } from '@/hooks/useStores';
-import { useScheme } from '@/theme/ThemeProvider';
 
 const FAILURE_MESSAGE = 'Not unlocked, try again';
 const NO_PASSCODE_MESSAGE =
@@ -28,7 +27,7 @@ export function LockScreen({ message, onUnlock, onClose }: Props) {
   const isPasscodeMissing = useValue(authentication.isPasscodeMissing$);
   const hasFailed = useValue(lock.state$.hasFailed);
   const isShort = useWindowDimensions().height < 500;
-  useBackButton(true, () => onClose?.());
+  useBackButton(true, onClose ?? services.backButton.leaveApp);
 
   useEffect(() => {
     if (hasFailed) {
@@ -38,10 +37,6 @@ export function LockScreen({ message, onUnlock, onClose }: Props) {
 
   return (
     <View aria-modal className="absolute inset-0">
-      <StatusBar
-        barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
-        hidden={false}
-      />
       <Screen backdrop={<Glow centerRatio={0.38} />}>
         <ScrollContent className="items-center">
           <View className="max-w-dialog grow items-center justify-center px-2 py-4">

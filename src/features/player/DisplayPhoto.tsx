@@ -11,7 +11,10 @@ interface Props {
   onError: () => void;
 }
 
-/** A phone decodes a file at its layout size, so a larger layout keeps a zoomed photo sharp. */
+/**
+ * Keeps a zoomed photo sharp. iOS decodes a file at its layout size, so the layout is enlarged.
+ * Android would halve any image over 2048 px, so its resizing is off.
+ */
 export function DisplayPhoto({ size, ...imageProps }: Props) {
   const style = {
     width: size.width * LAYOUT_SCALE,
@@ -21,7 +24,7 @@ export function DisplayPhoto({ size, ...imageProps }: Props) {
   return (
     <View className="items-center justify-center" style={size}>
       <View style={style}>
-        <PhotoImage variant="display" {...imageProps} />
+        <PhotoImage resizeMethod="none" variant="display" {...imageProps} />
       </View>
     </View>
   );

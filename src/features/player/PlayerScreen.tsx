@@ -1,8 +1,7 @@
 import { useValue } from '@legendapp/state/react';
-import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useStores } from '@/hooks/useStores';
 import { getTransportStatus } from '@/systems/playback/playerState';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -20,14 +19,13 @@ import { useControlsVisibility } from './useControlsVisibility';
 import { usePlayerControllers } from './usePlayerControllers';
 import { usePlayerLayout } from './usePlayerLayout';
 import { useScreenReader } from './useScreenReader';
+import { useSystemBars } from './useSystemBars';
 
 type Props = NativeStackScreenProps<RouteParameters, 'Player'>;
 
 export function PlayerScreen({ navigation, route }: Props) {
-  const { lock, openShow } = useStores();
+  const { openShow } = useStores();
   const { playback, voice } = usePlayerControllers(route.params.startSlideId);
-  const isFocused = useIsFocused();
-  const isLocked = useValue(lock.isLocked);
   const isListening = useValue(voice.isListening);
   const status = useValue(() => getTransportStatus(playback.getState()));
   const startCount = useValue(() => playback.getState().startCount);
@@ -41,6 +39,7 @@ export function PlayerScreen({ navigation, route }: Props) {
   const areControlsVisible = controls.isVisible && !hasEnded;
   const layout = usePlayerLayout({ photo: slide?.photo ?? null, areControlsVisible, isListening });
   useAnnouncements(playback, voice);
+  useSystemBars(areControlsVisible || hasEnded);
 
   function close(): void {
     if (navigation.isFocused()) {
@@ -50,13 +49,9 @@ export function PlayerScreen({ navigation, route }: Props) {
 
   return (
     <ThemeProvider scheme="dark">
-      {isFocused && !isLocked && (
-        <StatusBar animated barStyle="light-content" hidden={!areControlsVisible && !hasEnded} />
-      )}
       <View
         className="flex-1 overflow-hidden bg-background"
         onAccessibilityEscape={close}
-        onMagicTap={status === 'paused' || hasEnded ? playback.play : playback.pause}
         // Any touch postpones the hiding of the controls, without claiming that touch.
         onStartShouldSetResponderCapture={() => {
           controls.restartHideTimer();

@@ -50,7 +50,8 @@ export function SlideCaption({ caption, bottom, maxHeight, onTap }: Props) {
           onContentSizeChange={(_, height) => setContentHeight(height)}
           persistentScrollbar
           scrollEnabled={isScrollable}
-          style={{ maxHeight }}
+          // On a phone, a ScrollView would otherwise grow to its maximum height.
+          style={{ maxHeight, flexGrow: 0 }}
         >
           <Pressable accessible={false} onPress={onTap}>
             <CaptionLabel caption={caption} />

@@ -10,16 +10,17 @@ import { clamp } from '@/utils/clamp';
 import { formatDuration } from '@/utils/format';
 import { isPhotoUnavailable } from '@/utils/slideAvailability';
 
-/** The window width that a row needs by itself, for its narration and for each tag, at the default text size. */
-const BASE_WIDTH = 200;
-const NARRATION_WIDTH = 45;
+/** The window width that a row needs without tags, and for each tag, at the default text size. */
+const BASE_WIDTH = 230;
 const TAG_WIDTH = 75;
 const MAX_VISIBLE_TAG_COUNT = 4;
+/** A tag this short is never truncated, because nothing legible would remain. */
+const MAX_SHORT_TAG_LENGTH = 5;
 
 /** A row's thumbnail and its two lines of text. */
 export function SlideSummary({ slide, index }: { slide: Slide; index: number }) {
   const relativeWidth = useWindowDimensions().width / useFontScale();
-  const availableWidth = relativeWidth - BASE_WIDTH - (slide.narration ? NARRATION_WIDTH : 0);
+  const availableWidth = relativeWidth - BASE_WIDTH;
   const tagCapacity = clamp(Math.floor(availableWidth / TAG_WIDTH), 0, MAX_VISIBLE_TAG_COUNT);
   const hiddenTagCount = slide.tagNames.length - tagCapacity;
   const caption = isPhotoUnavailable(slide) ? '' : slide.caption.trim();
@@ -54,7 +55,10 @@ export function SlideSummary({ slide, index }: { slide: Slide; index: number }) 
             </View>
           )}
           {slide.tagNames.slice(0, tagCapacity).map((name) => (
-            <View className="shrink rounded-full bg-control px-2 py-0.5" key={name}>
+            <View
+              className={`rounded-full bg-control px-2 py-0.5 ${name.length > MAX_SHORT_TAG_LENGTH ? 'shrink' : ''}`}
+              key={name}
+            >
               <AppText numberOfLines={1} size="caption" weight="medium">
                 {name}
               </AppText>
