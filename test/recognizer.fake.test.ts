@@ -31,6 +31,28 @@ test('the Android style ends the request with a final result', async () => {
   expect(events).toEqual(['', 'tag', 'tag beach', 'final:tag beach']);
 });
 
+test.each([
+  ['splits a word', 'all right', 'alright'],
+  ['merges words', 'alright', 'all right'],
+])('a delayed revision %s', async (_, phrase, misheardText) => {
+  const { recognizer, events } = await startRecognizer('android');
+
+  recognizer.say(phrase, { mishearings: { [phrase]: misheardText }, revisionDelayMs: 600 });
+  jest.advanceTimersByTime(599);
+  expect(events).toEqual(['', misheardText]);
+  jest.advanceTimersByTime(1);
+
+  expect(events).toEqual(['', misheardText, phrase]);
+});
+
+test('the final result can differ from the last partial result', async () => {
+  const { recognizer, events } = await startRecognizer('android');
+
+  jest.advanceTimersByTime(recognizer.say('back', { finalPrefix: 'go' }) + 1000);
+
+  expect(events).toEqual(['', 'back', 'final:go back']);
+});
+
 test('silence ends the request with one error', async () => {
   const { events } = await startRecognizer('ios');
 

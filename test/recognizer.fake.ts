@@ -7,8 +7,15 @@ export interface SpeechOptions {
   wordIntervalMs?: number;
   /** How many times each partial result is delivered. */
   repeatCount?: number;
-  /** What each listed word is first heard as, before a revision: `{ next: 'text' }`. */
+  /**
+   * What the listed words are first heard as. The revision replaces a word (`{ next: 'text' }`),
+   * merges words (`{ alright: 'all right' }`) or splits one (`{ 'all right': 'alright' }`).
+   */
   mishearings?: Record<string, string>;
+  /** How long after a mishearing its revision arrives. A final result revises it in any case. */
+  revisionDelayMs?: number;
+  /** Words that only the final result has, directly before the phrase. */
+  finalPrefix?: string;
   /** Narration that the microphone picks up directly before the phrase. */
   narration?: string;
   /**
@@ -18,10 +25,22 @@ export interface SpeechOptions {
   ending?: 'reset' | 'none' | 'final' | 'emptyFinal';
 }
 
+/** A word, or the words of one mishearing. */
+interface Token {
+  partialText: string;
+  finalText: string;
+  awaitsRevision: boolean;
+}
+
 const STYLES = {
   ios: { ending: 'reset', pauseMs: 2000, silenceTimeoutMs: 10_000 },
   android: { ending: 'final', pauseMs: 700, silenceTimeoutMs: 5000 },
 } as const;
+
+function splitTokens(phrase: string, { mishearings = {} }: SpeechOptions): string[] {
+  const patterns = [...Object.keys(mishearings).map((words) => `${words}(?!\\S)`), '\\S+'];
+  return phrase.match(new RegExp(patterns.join('|'), 'g')) ?? [];
+}
 
 export function createFakeRecognizer(
   platform: FakePlatform,
@@ -29,7 +48,7 @@ export function createFakeRecognizer(
   permissions: FakePermissions,
 ) {
   let listener: RecognizerListener | null = null;
-  let heardWords: string[] = [];
+  let heardTokens: Token[] = [];
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +56,7 @@ export function createFakeRecognizer(
     clearTimeout(pauseTimer);
     clearTimeout(silenceTimer);
     listener = null;
-    heardWords = [];
+    heardTokens = [];
   }
 
   function emitTranscript(transcript: string, isFinal = false) {
@@ -62,36 +81,53 @@ export function createFakeRecognizer(
     );
   }
 
-  function formatTranscript(words: string[]): string {
-    const text = words.join(' ');
+  function formatTranscript(field: 'partialText' | 'finalText'): string {
+    const text = heardTokens.map((token) => token[field]).join(' ');
     return recognizer.style === 'ios' ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 
   function endUtterance(ending: SpeechOptions['ending']) {
     if (ending === 'reset') {
-      heardWords = [];
-    } else if (ending !== 'none') {
-      emitTranscript(ending === 'final' ? formatTranscript(heardWords) : '', true);
+      heardTokens = [];
+    } else if (ending === 'final') {
+      emitTranscript(formatTranscript('finalText'), true);
+    } else if (ending === 'emptyFinal' && !heardTokens.some((token) => token.awaitsRevision)) {
+      // An empty result revises nothing, so it waits for the pause after the last revision.
+      emitTranscript('', true);
     }
   }
 
-  function hearWord(word: string, { repeatCount = 1, mishearings = {}, ending }: SpeechOptions) {
-    if (!listener) {
-      return;
-    }
+  function emitPartialResult({ repeatCount = 1, ending }: SpeechOptions) {
     const style = STYLES[recognizer.style];
-    const partials = recognizer.style === 'android' && heardWords.length === 0 ? [''] : [];
-    if (Object.hasOwn(mishearings, word)) {
-      partials.push(formatTranscript([...heardWords, mishearings[word] as string]));
-    }
-    heardWords.push(word);
-    partials.push(...Array<string>(repeatCount).fill(formatTranscript(heardWords)));
-
     restartSilenceTimer();
     clearTimeout(pauseTimer);
     pauseTimer = setTimeout(() => endUtterance(ending ?? style.ending), style.pauseMs);
-    for (const partial of partials) {
-      emitTranscript(partial);
+    for (let count = 0; count < repeatCount; count += 1) {
+      emitTranscript(formatTranscript('partialText'));
+    }
+  }
+
+  function hearToken(text: string, finalText: string, options: SpeechOptions) {
+    if (!listener) {
+      return;
+    }
+    if (recognizer.style === 'android' && heardTokens.length === 0) {
+      emitTranscript('');
+    }
+    const { mishearings = {}, revisionDelayMs = 0 } = options;
+    const misheardText = Object.hasOwn(mishearings, text) ? mishearings[text] : undefined;
+    const awaitsRevision = misheardText !== undefined;
+    const token = { partialText: misheardText ?? text, finalText, awaitsRevision };
+    heardTokens.push(token);
+    emitPartialResult(options);
+    if (awaitsRevision) {
+      setTimeout(() => {
+        if (heardTokens.includes(token)) {
+          token.partialText = text;
+          token.awaitsRevision = false;
+          emitPartialResult(options);
+        }
+      }, revisionDelayMs);
     }
   }
 
@@ -135,12 +171,13 @@ export function createFakeRecognizer(
      * A word spoken while no request is running is lost.
      */
     say(phrase: string, options: SpeechOptions = {}): number {
-      const { wordIntervalMs = 300, narration = '' } = options;
-      const words = `${narration} ${phrase}`.split(/\s+/).filter(Boolean);
-      for (const [index, word] of words.entries()) {
-        setTimeout(() => hearWord(word, options), index * wordIntervalMs);
+      const { wordIntervalMs = 300, narration = '', finalPrefix = '' } = options;
+      const texts = splitTokens(`${narration} ${phrase}`, options);
+      for (const [index, text] of texts.entries()) {
+        const finalText = index === 0 ? `${finalPrefix} ${text}`.trim() : text;
+        setTimeout(() => hearToken(text, finalText, options), index * wordIntervalMs);
       }
-      return Math.max(0, words.length - 1) * wordIntervalMs;
+      return Math.max(0, texts.length - 1) * wordIntervalMs;
     },
   };
   faults.subscribeToKill(endRequest);

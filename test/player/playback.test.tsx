@@ -29,6 +29,36 @@ describe('playing', () => {
     expect(app.audioPlayer.getStatus()).toBe('stopped');
   });
 
+  test('resuming after the trial has ended leads to the paywall', async () => {
+    const app = await renderPlayer([{ narrationMs: 30_000 }]);
+    await app.press('Pause');
+    jest.setSystemTime(Date.now() + TWO_MONTHS_MS);
+    await app.press('Play');
+    expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+    expect(app.audioPlayer.getStatus()).toBe('paused');
+  });
+
+  test('a show that is playing when the trial ends continues', async () => {
+    const app = await renderPlayer(createSlides(2));
+    jest.setSystemTime(Date.now() + TWO_MONTHS_MS);
+    await app.press('Next slide');
+    expect(screen.getByText('Caption 2')).toBeOnTheScreen();
+  });
+
+  test('a shuffled show includes the slides that an import adds', async () => {
+    const app = await renderApp({
+      settings: { shuffleEnabled: true },
+      shows: [{ title: 'Trip', slides: createSlides(2, 60) }],
+    });
+    app.photoLibrary.copyDurationMs = 2000;
+    await app.press('Open Trip');
+    await app.press('Add photos');
+    await app.pickPhotos(['forest-stream']);
+    await app.press('Play');
+    await app.advanceTime(3000, 1000);
+    expect(screen.getByRole('img', { name: 'Photo 1 of 3' })).toBeOnTheScreen();
+  });
+
   test('a pause keeps the progress of the slide', async () => {
     const app = await renderPlayer(createSlides(2));
     await app.advanceTime(2000);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createSlides, getRateText, renderListeningPlayer } from '../player/renderPlayer';
 
+const TWO_MONTHS_MS = 62 * 24 * 60 * 60 * 1000;
+
 describe('movement', () => {
   test('a command runs, ticks and appears in the pill', async () => {
     const app = await renderListeningPlayer(createSlides(3, 60));
@@ -36,6 +38,15 @@ describe('movement', () => {
     expect(screen.getByText('Listening…')).toBeOnTheScreen();
     await app.say(phrase);
     expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
+  test('"back" at the end screen leads to the paywall after the trial', async () => {
+    const app = await renderListeningPlayer([{ narrationMs: 30_000 }]);
+    await app.say('next');
+    jest.setSystemTime(Date.now() + TWO_MONTHS_MS);
+    await app.say('back');
+    expect(screen.getByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+    expect(app.audioPlayer.getStatus()).toBe('stopped');
   });
 
   test('an ordinary sentence changes nothing', async () => {
@@ -116,6 +127,22 @@ describe('tag', () => {
     await app.advanceTime(5700);
     await app.say('sandy beach');
     expect(screen.getByText("Tagged 'sandy beach'")).toBeOnTheScreen();
+  });
+
+  test('the prompt times out under continuous speech', async () => {
+    const app = await renderListeningPlayer(createSlides(2, 60));
+    await app.say('tag');
+    app.recognizer.say('and so on '.repeat(20));
+    await app.advanceTime(9000, 1000);
+    expect(screen.queryByText('Say a tag name')).not.toBeOnTheScreen();
+  });
+
+  test('the prompt returns to the slide that gets the tag', async () => {
+    const app = await renderListeningPlayer(createSlides(2, 2));
+    await app.advanceTime(1400);
+    await app.say('tag');
+    expect(screen.getByText('Say a tag name')).toBeOnTheScreen();
+    expect(screen.getByText('Caption 1')).toBeOnTheScreen();
   });
 
   test('"cancel" closes the prompt without a tag', async () => {

@@ -127,6 +127,26 @@ describe('unavailable', () => {
     expect(screen.queryByRole('button', { name: 'Start listening' })).not.toBeOnTheScreen();
   });
 
+  test('an empty partial result does not count as a recovery', async () => {
+    const app = await renderListeningPlayer(SLIDES, { platform: 'android' });
+    for (let count = 0; count < 5; count += 1) {
+      await app.perform(() => app.recognizer.emitTranscript(''));
+      await app.perform(() => app.recognizer.emitError('transient'));
+      await app.advanceTime(2000, 1000);
+    }
+    expect(app.recognizer.isListening()).toBe(false);
+  });
+
+  test.each([
+    ['microphone', 'Voice control needs access to the microphone'],
+    ['speech', 'Voice control needs access to speech recognition'],
+  ] as const)('the toast names a revoked %s permission', async (name, expectedMessage) => {
+    const app = await renderListeningPlayer(SLIDES);
+    app.permissions.statuses[name] = 'denied';
+    await app.perform(() => app.recognizer.emitError('permission'));
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   test('a recognizer that keeps failing is given up, and the user is told', async () => {
     const app = await renderPlayer(SLIDES);
     app.recognizer.startError = 'transient';

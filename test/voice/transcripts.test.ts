@@ -22,6 +22,8 @@ function detectCommandTypes(steps: Step[]): string[] {
   return detector.commands.map(({ type }) => type);
 }
 
+const LONG_SPEECH = 'and then we walked along the river '.repeat(1000);
+
 beforeEach(() => installFakeTimers());
 
 test.each<[string, Step[], string[]]>([
@@ -42,6 +44,28 @@ test.each<[string, Step[], string[]]>([
   ['a command word after a longer pause', ['We went', 801, 'We went back'], ['back']],
   ['a sentence across two requests', [{ final: 'we went' }, 500, { final: 'back' }], []],
   ['a pause after "please"', ['Please', 600, 'Please stop'], ['stop']],
+  ['a final result that adds a leading word', ['back', 700, { final: 'go back' }], ['back']],
+  ['a late final result that adds one', ['Faster', 2000, { final: 'Go faster' }], ['faster']],
+  ['a final result that adds "please"', ['next', 700, { final: 'please next' }], ['next']],
+  ['a final result that drops "please"', ['Please next', 2000, { final: 'Next' }], ['next']],
+  [
+    'a split before a command that has run',
+    ['We are alright', 1200, 'We are alright next', 2000, { final: 'We are all right next' }],
+    ['next'],
+  ],
+  ['a merge before a new command', ['That was all right', 1200, 'That was alright stop'], ['stop']],
+  ['a correction in the final result', ['fast', 700, { final: 'faster' }], ['faster']],
+  ['a late correction', ['Text', 500, 'Next', 1500, { final: 'Next' }], ['next']],
+  ['a correction that a sentence follows', ['Text', 500, 'Next', 200, 'Next year'], []],
+  ['a correction within a sentence', ['We went', 600, 'We went bag', 600, 'We went back'], []],
+  ['a reset that extends the previous phrase', ['Next', 2500, 'Next slide'], ['next', 'next']],
+  ['a reset to a similar tag name', ['Tag beach', 2500, 'Tag sandy beach'], ['tag', 'tag']],
+  ['a sentence after a tag name', ['Tag beach', 2500, 'Tag beach lovely'], ['tag']],
+  [
+    'a split early in a long transcript',
+    [`Alright ${LONG_SPEECH}`, 900, `All right ${LONG_SPEECH} stop`],
+    ['stop'],
+  ],
 ])('%s', (_, steps, expectedTypes) => {
   expect(detectCommandTypes(steps)).toEqual(expectedTypes);
 });
@@ -61,13 +85,21 @@ test.each([
 const PHRASES = [
   ...['faster', 'slower', 'normal', 'stop', 'go', 'back', 'next', 'go back', 'next slide'],
   ...['faster faster', 'please stop', 'tag beach', 'group sandy beach', 'we went back next'],
+  ...['that was alright', 'we are all right'],
 ];
 
 const speechArbitrary = fc.record({
   phrase: fc.constantFrom(...PHRASES),
   wordIntervalMs: fc.integer({ min: 0, max: 440 }),
   repeatCount: fc.integer({ min: 1, max: 3 }),
-  mishearings: fc.constantFrom({}, { next: 'text', faster: 'pasta', go: 'no', back: 'bag' }),
+  mishearings: fc.constantFrom<Record<string, string>>(
+    {},
+    { next: 'text', faster: 'pasta', go: 'no', back: 'bag', tag: 'tack' },
+    { alright: 'all right', faster: 'fast her', normal: 'nor mall' },
+    { 'all right': 'alright', 'go back': 'kobak', 'next slide': 'nextly' },
+  ),
+  revisionDelayMs: fc.integer({ min: 0, max: 1400 }),
+  finalPrefix: fc.constantFrom('', 'please'),
   pauseMs: fc.integer({ min: 950, max: 12_000 }),
 });
 
@@ -94,7 +126,8 @@ test.each([
       });
       recognition.start();
       for (const { phrase, pauseMs, ...options } of speeches) {
-        jest.advanceTimersByTime(recognizer.say(phrase, { ...options, ending }) + pauseMs);
+        const durationMs = recognizer.say(phrase, { ...options, ending });
+        jest.advanceTimersByTime(durationMs + options.revisionDelayMs + pauseMs);
       }
       recognition.stop();
       expect(detector.commands).toEqual(speeches.flatMap(({ phrase }) => parseTranscript(phrase)));

@@ -1,5 +1,5 @@
 import { ObservableHint, observable, observe } from '@legendapp/state';
-import type { Stores } from '@/systems/createStores';
+import type { Stores } from '@/systems/stores';
 import type { Unsubscribe } from '@/types/device';
 import { areArraysEqual } from '@/utils/arrays';
 import { getMonotonicTimeMs } from './monotonicTime';
@@ -11,6 +11,7 @@ import {
   getNextTickDelayMs,
   getSlideProgress,
   getTransportStatus,
+  isPlayingStatus,
   type PlayerState,
   type QueuedSlide,
   type SlideProgress,
@@ -23,6 +24,13 @@ export type PlaybackController = ReturnType<typeof createPlaybackController>;
 
 function getIds(slides: readonly QueuedSlide[]): string[] {
   return slides.map(({ id }) => id);
+}
+
+function startsPlayback(state: PlayerState, action: PlayerAction): boolean {
+  const nextState = reducePlayer(state, action);
+  return (
+    !isPlayingStatus(getTransportStatus(state)) && isPlayingStatus(getTransportStatus(nextState))
+  );
 }
 
 /** Plays the open show. It owns the timers and the audio; `reducePlayer` holds the rules. */
@@ -88,6 +96,19 @@ export function createPlaybackController(stores: Stores, startSlideId?: string) 
     }
   }
 
+  /** After the trial, a playing show may finish, but an action that starts one needs the paywall. */
+  function dispatchIfEntitled(action: PlayerAction): void {
+    if (subscription.isEntitled() || !startsPlayback(state$.peek(), action)) {
+      dispatch(action);
+      return;
+    }
+    void subscription.requireEntitlement().then((isEntitled) => {
+      if (isEntitled) {
+        dispatch(action);
+      }
+    });
+  }
+
   function pause(): void {
     dispatch({ type: 'pause' });
   }
@@ -95,7 +116,7 @@ export function createPlaybackController(stores: Stores, startSlideId?: string) 
   /** Resumes a paused show, or replays one that has ended. */
   async function play(): Promise<void> {
     if (getTransportStatus(state$.peek()) !== 'ended') {
-      dispatch({ type: 'play' });
+      dispatchIfEntitled({ type: 'play' });
     } else if (await subscription.requireEntitlement()) {
       queue.resetOrder(shuffleEnabled.peek());
       dispatch({ type: 'replay', slides: queue.getSlides() });
@@ -144,7 +165,7 @@ export function createPlaybackController(stores: Stores, startSlideId?: string) 
     getState: (): PlayerState => state$.get(),
     getProgress,
     open,
-    dispatch,
+    dispatch: dispatchIfEntitled,
     play,
     pause,
     skipSlide,

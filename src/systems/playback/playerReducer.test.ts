@@ -101,16 +101,16 @@ describe('movement', () => {
   });
 
   test('the tag prompt returns to the status that it interrupted', () => {
-    const steps: Step[] = [{ type: 'pause' }, { type: 'startListening' }];
+    const steps: Step[] = [{ type: 'pause' }, { type: 'openTagPrompt' }];
     expect(runSteps(steps).status).toBe('listening');
-    expect(runSteps([...steps, { type: 'stopListening' }]).status).toBe('paused');
+    expect(runSteps([...steps, { type: 'closeTagPrompt' }]).status).toBe('paused');
   });
 });
 
 const actionArbitrary = fc.oneof(
   fc.record({ type: fc.constantFrom('play', 'pause', 'next', 'back', 'faster', 'slower') }),
   fc.record({ type: fc.constantFrom('tick', 'narrationEnded', 'hold', 'release') }),
-  fc.record({ type: fc.constantFrom('open', 'close', 'startListening', 'stopListening') }),
+  fc.record({ type: fc.constantFrom('open', 'close', 'openTagPrompt', 'closeTagPrompt') }),
   fc.record({ type: fc.constant('goTo'), index: fc.integer({ min: -1, max: 5 }) }),
   fc.record({ type: fc.constant('setLooping'), isLooping: fc.boolean() }),
   fc.record({ type: fc.constantFrom('setSlides', 'replay'), slides: fc.shuffledSubarray(SLIDES) }),

@@ -19,7 +19,7 @@ const MAX_CARRIED_LATENESS_MS = 250;
 
 export type PlayerAction =
   | { type: 'open' | 'close' | 'play' | 'pause' | 'next' | 'back' | 'faster' | 'slower' }
-  | { type: 'tick' | 'narrationEnded' | 'hold' | 'release' | 'startListening' | 'stopListening' }
+  | { type: 'tick' | 'narrationEnded' | 'hold' | 'release' | 'openTagPrompt' | 'closeTagPrompt' }
   | { type: 'goTo'; index: number }
   | { type: 'setRate'; rate: PlaybackRate }
   | { type: 'setLooping'; isLooping: boolean }
@@ -152,8 +152,8 @@ function applyAction(state: PlayerState, action: PlayerAction): PlayerState {
       return { ...state, decodedSlideIds: isDecoded ? [...otherIds, action.slideId] : otherIds };
     }
     case 'tick':
-    case 'startListening':
-    case 'stopListening':
+    case 'openTagPrompt':
+    case 'closeTagPrompt':
       return state;
   }
 }
@@ -162,7 +162,7 @@ function applyAction(state: PlayerState, action: PlayerAction): PlayerState {
 function applyActionWithPrompt(state: PlayerState, action: PlayerAction): PlayerState {
   const wasListening = state.status === 'listening';
   const isListening =
-    action.type === 'startListening' || (wasListening && action.type !== 'stopListening');
+    action.type === 'openTagPrompt' || (wasListening && action.type !== 'closeTagPrompt');
   const result = applyAction(
     wasListening ? { ...state, status: state.resumeStatus } : state,
     action,

@@ -11,15 +11,20 @@ function shuffleItems<Item>(items: readonly Item[]): Item[] {
 /** Decides which of the open show's slides play, and in what order. */
 export function createSlideQueue(openShow: OpenShowStore) {
   const skippedSlideIds = new Set<string>();
-  let shuffledSlideIds: readonly string[] | null = null;
+  let shuffledSlideIds: readonly string[] = [];
 
   function isPlayable({ id, photoStatus }: Slide): boolean {
     // A pending photo is still being copied, which the player treats as a slow decode.
     return (photoStatus === 'ready' || photoStatus === 'pending') && !skippedSlideIds.has(id);
   }
 
+  /** Slides that an import adds after the shuffle follow the shuffled ones. */
+  function getOrderedSlideIds(): string[] {
+    return [...new Set([...shuffledSlideIds, ...openShow.getSlideIds()])];
+  }
+
   function getSlides(): Slide[] {
-    return (shuffledSlideIds ?? openShow.getSlideIds())
+    return getOrderedSlideIds()
       .flatMap((slideId) => openShow.getSlide(slideId) ?? [])
       .filter(isPlayable);
   }
@@ -32,12 +37,12 @@ export function createSlideQueue(openShow: OpenShowStore) {
           ...slideIds.filter((slideId) => slideId === firstSlideId),
           ...shuffleItems(slideIds.filter((slideId) => slideId !== firstSlideId)),
         ]
-      : null;
+      : [];
   }
 
   /** The index in `getSlides()` of the first playable slide from `slideId` on, or else 0. */
   function findStartIndex(slideId: string | undefined): number {
-    const slideIds = shuffledSlideIds ?? openShow.getSlideIds();
+    const slideIds = getOrderedSlideIds();
     const earlierIds = new Set(slideIds.slice(0, Math.max(slideIds.indexOf(slideId ?? ''), 0)));
     return Math.max(
       getSlides().findIndex(({ id }) => !earlierIds.has(id)),

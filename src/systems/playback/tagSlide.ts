@@ -1,4 +1,4 @@
-import type { Stores } from '@/systems/createStores';
+import type { Stores } from '@/systems/stores';
 import { normalizeTagName } from '@/utils/tagName';
 
 /** Tags a slide from the player, by touch or by voice, and confirms that with a toast. */

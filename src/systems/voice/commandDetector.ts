@@ -23,7 +23,7 @@ interface Listener {
   getPromptType(): TagCommandType | null;
   isNarrationPlaying(): boolean;
   onUtteranceStart(): void;
-  /** Runs once for each utterance. */
+  /** Runs once for each utterance, and again if a revision corrects an unrecognized one. */
   onDetection(detection: Detection): void;
 }
 
@@ -65,20 +65,28 @@ export function createCommandDetector(listener: Listener) {
     return promptType ? interpretTagName(words, promptType) : interpretCommands(words);
   }
 
-  function interpretUtterance(utterance: Utterance): Detection {
+  /** The microphone hears the narration too, and the user must be able to interrupt it. */
+  function interpretUnrecognized(words: readonly string[]): Detection {
+    if (!wasNarrationPlaying && !listener.isNarrationPlaying()) {
+      return { type: 'unrecognized' };
+    }
+    return words.at(-1) === 'stop' ? interpretCommands(['stop']) : { type: 'ignored' };
+  }
+
+  function handleUtteranceEnd(utterance: Utterance): { isCorrectable: boolean } {
     const words = removeFillerWords(utterance.words);
     const isContinuation =
+      !utterance.isCorrection &&
       utterance.firstWordTimeMs - lastUnrecognizedWordTimeMs <= CONTINUATION_WINDOW_MS;
     const detection: Detection = isContinuation ? { type: 'unrecognized' } : interpretWords(words);
     if (detection.type !== 'unrecognized') {
-      return detection;
+      listener.onDetection(detection);
+      return { isCorrectable: false };
     }
     lastUnrecognizedWordTimeMs = utterance.lastWordTimeMs;
-    if (!wasNarrationPlaying && !listener.isNarrationPlaying()) {
-      return detection;
-    }
-    // The microphone hears the narration too, and the user must be able to interrupt it.
-    return words.at(-1) === 'stop' ? interpretCommands(['stop']) : { type: 'ignored' };
+    const fallback = interpretUnrecognized(words);
+    listener.onDetection(fallback);
+    return { isCorrectable: !isContinuation && fallback.type !== 'commands' };
   }
 
   return createUtteranceSegmenter({
@@ -87,6 +95,6 @@ export function createCommandDetector(listener: Listener) {
       wasNarrationPlaying = listener.isNarrationPlaying();
       listener.onUtteranceStart();
     },
-    onEnd: (utterance) => listener.onDetection(interpretUtterance(utterance)),
+    onEnd: handleUtteranceEnd,
   });
 }

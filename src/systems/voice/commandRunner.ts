@@ -1,11 +1,13 @@
 import { observable } from '@legendapp/state';
-import type { Stores } from '@/systems/createStores';
 import type { PlaybackController } from '@/systems/playback/playbackController';
 import { isNarrationPlaying } from '@/systems/playback/playerState';
+import type { Stores } from '@/systems/stores';
 import { createCommandDetector, type Detection } from './commandDetector';
 import type { TagCommandType, VoiceCommand } from './parseTranscript';
 
 const PROMPT_TIMEOUT_MS = 6000;
+/** Long enough for a name of three words that began just before the timeout. */
+const PROMPT_EXTENSION_MS = 3000;
 const UNRECOGNIZED_NOTICE_MS = 2500;
 
 export interface TagActions {
@@ -50,14 +52,29 @@ export function createCommandRunner(
 
   function openPrompt(promptType: TagCommandType): void {
     feedback$.promptType.set(promptType);
-    playback.dispatch({ type: 'startListening' });
-    promptTimer = setTimeout(() => {
+    playback.dispatch({ type: 'openTagPrompt' });
+    if (promptType === 'tag') {
+      returnToTargetSlide();
+    }
+    promptTimer = setTimeout(handlePromptTimeout, PROMPT_TIMEOUT_MS);
+  }
+
+  /** The show can have advanced between the word "tag" and the end of its utterance. */
+  function returnToTargetSlide(): void {
+    const { index, slides } = playback.getState();
+    const targetIndex = slides.findIndex(({ id }) => id === targetSlideId);
+    if (targetIndex !== -1 && targetIndex !== index) {
+      playback.dispatch({ type: 'goTo', index: targetIndex });
+    }
+  }
+
+  function handlePromptTimeout(): void {
+    if (detector.hasUtterance()) {
       hasPromptTimedOut = true;
-      // A name that began in time is heard to its end.
-      if (!detector.hasUtterance()) {
-        closePrompt();
-      }
-    }, PROMPT_TIMEOUT_MS);
+      promptTimer = setTimeout(closePrompt, PROMPT_EXTENSION_MS);
+    } else {
+      closePrompt();
+    }
   }
 
   function closePrompt(): void {
@@ -65,7 +82,7 @@ export function createCommandRunner(
     hasPromptTimedOut = false;
     if (feedback$.promptType.peek() !== null) {
       feedback$.assign({ promptType: null, lastCommandText: null });
-      playback.dispatch({ type: 'stopListening' });
+      playback.dispatch({ type: 'closeTagPrompt' });
     }
   }
 

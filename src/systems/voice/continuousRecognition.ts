@@ -25,7 +25,10 @@ export function createContinuousRecognition(recognizer: Recognizer, listener: Li
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleTranscript(transcript: string, isFinal: boolean): void {
-    failureCount = 0;
+    // Android sends an empty partial result even in a request that then fails.
+    if (isFinal || transcript !== '') {
+      failureCount = 0;
+    }
     listener.onTranscript(transcript, isFinal);
     if (isFinal) {
       restartRequest(transcript === '' ? getSilenceDelayMs() : 0);

@@ -1,27 +1,36 @@
 import { getMonotonicTimeMs } from '@/systems/playback/monotonicTime';
-import { splitWords } from './parseTranscript';
+import { alignWords } from './alignWords';
+import { COMMAND_PHRASES, parseTranscript, splitWords } from './parseTranscript';
 
 /** A revision follows its word sooner than this, so a different transcript is a new one. */
 const MAX_REVISION_DELAY_MS = 800;
 /** iOS restarts its transcript after about 2 s of silence, and repeats a result much sooner. */
 const MIN_RESET_DELAY_MS = 1500;
+/** Limits on `Alignment.difference`: for a revision, and for the words before a long silence. */
+const MAX_REVISION_DIFFERENCE = 0.5;
+const MAX_SETTLED_DIFFERENCE = 0.2;
 
 export interface Utterance {
   words: readonly string[];
   firstWordTimeMs: number;
   lastWordTimeMs: number;
+  /** The recognizer revised the previous, unrecognized utterance into these words. */
+  isCorrection: boolean;
 }
 
 interface Listener {
   /** How long the transcript must stay unchanged for an utterance of `words` to end. */
   getEndDelayMs(words: readonly string[]): number;
   onStart(): void;
-  /** `words` is empty if a revision withdrew all of them. */
-  onEnd(utterance: Utterance): void;
+  /**
+   * `words` is empty if a revision withdrew all of them. Returns whether a revision may still turn
+   * the utterance into a command.
+   */
+  onEnd(utterance: Utterance): { isCorrectable: boolean };
 }
 
-function countMatchingWords(first: readonly string[], second: readonly string[]): number {
-  return first.filter((word, index) => word === second[index]).length;
+function getWordsAfter(earlierWords: readonly string[], words: readonly string[]): string[] {
+  return words.slice(alignWords(earlierWords, words).wordCount);
 }
 
 /**
@@ -30,8 +39,10 @@ function countMatchingWords(first: readonly string[], second: readonly string[])
  */
 export function createUtteranceSegmenter(listener: Listener) {
   let transcriptWords: readonly string[] = [];
-  /** How many of the transcript's leading words belong to utterances that have ended. */
-  let consumedWordCount = 0;
+  /** The transcript as it was when the last utterance ended. */
+  let consumedWords: readonly string[] = [];
+  /** The words that precede the last utterance, or null unless that one is correctable. */
+  let wordsBeforeCorrectable: readonly string[] | null = null;
   let lastResultTimeMs = 0;
   let utterance: Utterance | null = null;
   let endTimer: ReturnType<typeof setTimeout> | undefined;
@@ -41,8 +52,9 @@ export function createUtteranceSegmenter(listener: Listener) {
     const endedUtterance = utterance;
     if (endedUtterance) {
       utterance = null;
-      consumedWordCount += endedUtterance.words.length;
-      listener.onEnd(endedUtterance);
+      const precedingWords = consumedWords;
+      consumedWords = transcriptWords;
+      wordsBeforeCorrectable = listener.onEnd(endedUtterance).isCorrectable ? precedingWords : null;
     }
   }
 
@@ -50,17 +62,34 @@ export function createUtteranceSegmenter(listener: Listener) {
   function endTranscript(): void {
     endUtterance();
     transcriptWords = [];
-    consumedWordCount = 0;
+    consumedWords = [];
+    wordsBeforeCorrectable = null;
   }
 
   /** No platform reports a reset, so it is inferred from the words and their timing. */
   function isReset(words: readonly string[], isFinal: boolean, silenceMs: number): boolean {
-    const previousCount = transcriptWords.length;
-    const isSimilar = countMatchingWords(transcriptWords, words) * 2 >= previousCount;
-    if (isSimilar) {
-      return !isFinal && words.length <= previousCount && silenceMs >= MIN_RESET_DELAY_MS;
+    const { wordCount, difference } = alignWords(transcriptWords, words);
+    if (!isFinal && silenceMs >= MIN_RESET_DELAY_MS) {
+      // Nobody pauses this long within a phrase such as "next slide".
+      const addsWords = wordCount < words.length && !COMMAND_PHRASES.includes(words.join(' '));
+      return !addsWords || difference > MAX_SETTLED_DIFFERENCE;
     }
-    return words.length * 2 < previousCount || (!utterance && silenceMs >= MAX_REVISION_DELAY_MS);
+    const isMuchShorter = words.length * 2 < transcriptWords.length;
+    const isLate = !utterance && silenceMs >= MAX_REVISION_DELAY_MS;
+    return difference > MAX_REVISION_DIFFERENCE && (isMuchShorter || isLate);
+  }
+
+  /** Reopens the last utterance if it was unrecognized and now reads as commands. */
+  function reopenCorrectedUtterance(nowMs: number): void {
+    if (!wordsBeforeCorrectable) {
+      return;
+    }
+    const revisedWords = getWordsAfter(wordsBeforeCorrectable, transcriptWords);
+    if (parseTranscript(revisedWords.join(' ')).length > 0) {
+      consumedWords = wordsBeforeCorrectable;
+      wordsBeforeCorrectable = null;
+      utterance = { words: [], firstWordTimeMs: nowMs, lastWordTimeMs: nowMs, isCorrection: true };
+    }
   }
 
   function updateUtterance(words: readonly string[], nowMs: number): void {
@@ -74,6 +103,7 @@ export function createUtteranceSegmenter(listener: Listener) {
       words,
       firstWordTimeMs: utterance?.firstWordTimeMs ?? nowMs,
       lastWordTimeMs: nowMs,
+      isCorrection: utterance?.isCorrection ?? false,
     };
     clearTimeout(endTimer);
     endTimer = setTimeout(endUtterance, listener.getEndDelayMs(words));
@@ -89,7 +119,8 @@ export function createUtteranceSegmenter(listener: Listener) {
       }
       transcriptWords = words;
       lastResultTimeMs = nowMs;
-      updateUtterance(words.slice(consumedWordCount), nowMs);
+      reopenCorrectedUtterance(nowMs);
+      updateUtterance(getWordsAfter(consumedWords, words), nowMs);
     }
     if (isFinal) {
       endTranscript();

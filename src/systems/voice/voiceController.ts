@@ -1,6 +1,6 @@
 import { observable } from '@legendapp/state';
-import type { Stores } from '@/systems/createStores';
 import type { PlaybackController } from '@/systems/playback/playbackController';
+import type { Stores } from '@/systems/stores';
 import type { Unsubscribe } from '@/types/device';
 import { createCommandRunner, type TagActions } from './commandRunner';
 import { createContinuousRecognition, type RecognitionFailure } from './continuousRecognition';
@@ -63,10 +63,16 @@ export function createVoiceController(
     });
   }
 
+  /** The recognizer's error does not say which permission it lacks. */
+  async function reportDeniedPermission(): Promise<void> {
+    await permissions.refreshStatuses();
+    showPermissionToast(permissions.getStatus('speech') === 'denied' ? 'speech' : 'microphone');
+  }
+
   function handleFailure(failure: RecognitionFailure): void {
     stopListening();
     if (failure === 'permission') {
-      showPermissionToast('microphone');
+      void reportDeniedPermission();
     } else {
       isAvailable$.set(false);
       // The note is among the controls, which are hidden during hands-free use.
