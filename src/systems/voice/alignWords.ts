@@ -35,6 +35,10 @@ function getNextCosts(costs: number[], earlierLetters: string[], letter: string)
  * so a revision may split, merge, add or replace words.
  */
 export function alignWords(earlierWords: readonly string[], words: readonly string[]): Alignment {
+  // Most transcripts only repeat or extend the earlier words.
+  if (earlierWords.every((word, index) => word === words[index])) {
+    return { wordCount: earlierWords.length, difference: 0 };
+  }
   const startIndex = Math.max(earlierWords.length - MAX_COMPARED_WORD_COUNT, 0);
   const earlierLetters = getLetters(earlierWords.slice(startIndex));
   const maxCost = earlierLetters.length * EDIT_COST;
