@@ -12,19 +12,18 @@ import { TagChip } from './TagChip';
 interface Props {
   title: string;
   submitTitle: string;
-  /** Receives the normalized name, after the sheet has closed. */
+  /** Runs for each normalized name: pasted text can hold several. */
   onSubmit: (name: string) => void;
 }
 
-/** Asks for one tag name, typed or chosen from the suggestions. */
+/** Asks for a tag name, typed or chosen from the suggestions. */
 export function TagSheet({ title, submitTitle, onSubmit }: Props) {
   const overlay = useOverlay();
   const [text, setText] = useState('');
   const suggestions = useTagSuggestions(text);
 
-  function submitName(input: string): void {
-    const name = normalizeTagName(input);
-    if (name !== '') {
+  function submitNames(input: string): void {
+    for (const name of input.split(',').map(normalizeTagName).filter(Boolean)) {
       overlay.dismiss();
       onSubmit(name);
     }
@@ -38,22 +37,20 @@ export function TagSheet({ title, submitTitle, onSubmit }: Props) {
           className="min-h-12 rounded-cover bg-control px-4"
           label="Tag name"
           maxCodePoints={MAX_TAG_LENGTH}
-          onChangeText={(input) =>
-            input.includes(',') ? submitName(input.replaceAll(',', ' ')) : setText(input)
-          }
-          onSubmitEditing={() => submitName(text)}
+          onChangeText={(input) => (input.includes(',') ? submitNames(input) : setText(input))}
+          onSubmitEditing={() => submitNames(text)}
           placeholder="Tag name"
           returnKeyType="done"
           value={text}
         />
         <View className="flex-row flex-wrap gap-x-2">
           {suggestions.map((name) => (
-            <TagChip key={name} label={name} name={name} onPress={() => submitName(name)} />
+            <TagChip key={name} label={name} name={name} onPress={() => submitNames(name)} />
           ))}
         </View>
         <Button
           disabled={normalizeTagName(text) === ''}
-          onPress={() => submitName(text)}
+          onPress={() => submitNames(text)}
           title={submitTitle}
         />
       </View>

@@ -66,6 +66,22 @@ export async function selectPhotoUsage(
   };
 }
 
+/** Starting from a locked show, it omits unlocked ones, which must not receive its new photo. */
+export async function selectSlidesSharingPhoto(
+  sql: SqlExecutor,
+  slideId: string,
+): Promise<string[]> {
+  const rows = await sql.execute<{ id: string }>(
+    `SELECT Slide.id FROM Slide AS Source
+    JOIN Show AS SourceShow ON SourceShow.id = Source.showId
+    JOIN Slide ON Slide.photoAssetId = Source.photoAssetId
+    JOIN Show ON Show.id = Slide.showId
+    WHERE Source.id = ? AND (Show.isLocked OR NOT SourceShow.isLocked)`,
+    [slideId],
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Stores the asset's new copy and returns the files of the copy that it replaces. */
 export async function replacePhoto(sql: SqlExecutor, photo: NewPhoto): Promise<StoredFile[]> {
   const replacedRows = await sql.execute<{ fileId: string | null }>(

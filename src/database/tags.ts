@@ -9,13 +9,24 @@ interface TagRow {
   name: string;
 }
 
+/**
+ * The tag that matches `name`. A different spelling counts only if an unlocked show or the show of
+ * `slideId` uses it, because adopting it would reveal it.
+ */
 export async function selectMatchingTag(
   sql: SqlExecutor,
   name: string,
+  slideId: string | null,
 ): Promise<TagRow | undefined> {
   const [tag] = await sql.execute<TagRow>(
-    'SELECT id, name FROM Tag WHERE nameKey = ? ORDER BY name = ? DESC LIMIT 1',
-    [getTagKey(name), name],
+    `SELECT id, name FROM Tag WHERE nameKey = ?1 AND (name = ?2 OR EXISTS (
+      SELECT 1 FROM SlideTag
+      CROSS JOIN Slide ON Slide.id = SlideTag.slideId CROSS JOIN Show ON Show.id = Slide.showId
+      WHERE SlideTag.tagId = Tag.id
+        AND (NOT Show.isLocked OR Show.id = (SELECT showId FROM Slide WHERE id = ?3))
+    ))
+    ORDER BY name = ?2 DESC LIMIT 1`,
+    [getTagKey(name), name, slideId],
   );
   return tag;
 }
@@ -44,11 +55,15 @@ export async function insertSlideTags(
   slideIds: readonly string[],
   name: string,
 ): Promise<void> {
-  const tag = (await selectMatchingTag(sql, name)) ?? (await insertTag(sql, name));
+  const tag =
+    (await selectMatchingTag(sql, name, slideIds[0] ?? null)) ?? (await insertTag(sql, name));
   await sql.execute(
-    `INSERT OR IGNORE INTO SlideTag (slideId, tagId)
-    SELECT id, ? FROM Slide WHERE id IN ${JSON_LIST}`,
-    [tag.id, JSON.stringify(slideIds)],
+    `INSERT INTO SlideTag (slideId, tagId)
+    SELECT id, ? FROM Slide WHERE id IN ${JSON_LIST} AND NOT EXISTS (
+      SELECT 1 FROM SlideTag CROSS JOIN Tag ON Tag.id = SlideTag.tagId
+      WHERE SlideTag.slideId = Slide.id AND Tag.nameKey = ?
+    )`,
+    [tag.id, JSON.stringify(slideIds), getTagKey(name)],
   );
   // A new tag is unused if every slide was deleted in the meantime.
   await deleteUnusedTags(sql, [tag.id]);
@@ -90,12 +105,12 @@ export function selectTagSummaries(
   showIds: readonly string[],
 ): Promise<TagSummary[]> {
   return sql.execute(
-    `SELECT Tag.name, count(*) AS slideCount
+    `SELECT min(Tag.name) AS name, count(*) AS slideCount
     FROM Tag
     CROSS JOIN SlideTag ON SlideTag.tagId = Tag.id
     CROSS JOIN Slide ON Slide.id = SlideTag.slideId
     WHERE +Slide.showId IN ${JSON_LIST}
-    GROUP BY Tag.id ORDER BY slideCount DESC, Tag.name`,
+    GROUP BY Tag.nameKey ORDER BY slideCount DESC, name`,
     [JSON.stringify(showIds)],
   );
 }

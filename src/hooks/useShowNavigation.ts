@@ -1,6 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
-import type { ShowSummary } from '@/types/entities';
 import { isShowRoute, type RouteParameters } from '@/types/routes';
 import { formatCount } from '@/utils/format';
 import { useStores } from './useStores';
@@ -46,8 +45,8 @@ export function useShowNavigation() {
     }
 
     /** Shows `message` with an action that opens the show. */
-    function showOpenToast(show: ShowSummary, message: string): void {
-      toasts.showToast({ message, action: { label: 'Open', run: () => openEditor(show.id) } });
+    function showOpenToast(showId: string, message: string): void {
+      toasts.showToast({ message, action: { label: 'Open', run: () => openEditor(showId) } });
     }
 
     async function groupByTag(tagName: string): Promise<void> {
@@ -55,7 +54,7 @@ export function useShowNavigation() {
       if (show) {
         const description = show.isLocked ? 'New locked show' : 'New show';
         const slideCount = formatCount(show.slideCount, 'slide');
-        showOpenToast(show, `${description} '${show.title}' with ${slideCount}`);
+        showOpenToast(show.id, `${description} '${show.title}' with ${slideCount}`);
       }
     }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { readLibrary } from '../storage/libraryState';
 import { renderApp } from '../support/renderApp';
 
@@ -130,6 +130,27 @@ describe('leaving the app', () => {
     await app.press('Close');
 
     expect(screen.queryByRole('button', { name: 'Open Coast' })).toBeNull();
+  });
+
+  test('relocks a show whose lock was committed in the background', async () => {
+    const app = await renderApp({ shows: SHOWS });
+    await app.press('Open Coast');
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Lock this show' }));
+    await leaveAndReturn(app);
+
+    expect(screen.getByText('This show is locked')).toBeVisible();
+  });
+
+  test('for the prompt that removes the lock leaves no lock screen', async () => {
+    const app = await openLockedShow({ platform: 'android' });
+    await app.press('Lock this show', 'switch');
+
+    await app.leaveApp();
+    await app.authenticate();
+    await app.returnToApp();
+
+    expect(queryCaption()).toBeVisible();
   });
 
   test('a kill inside a locked show relaunches into the list', async () => {

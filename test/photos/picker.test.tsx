@@ -40,3 +40,14 @@ test('denied access explains the need and offers the system settings', async () 
   expect(app.permissions.openSettingsCount).toBe(1);
   expect(app.photoLibrary.picker.openCount).toBe(0);
 });
+
+test('photos that arrive after the user has moved on do not take over the screen', async () => {
+  const app = await renderApp();
+  await app.press('Create your first show');
+  await app.press('Settings');
+
+  await app.pickPhotos(['beach']);
+
+  expect(screen.getByRole('switch', { name: 'App lock' })).toBeVisible();
+  expect(screen.getByText('Your new show is ready')).toBeOnTheScreen();
+});

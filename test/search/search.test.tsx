@@ -1,4 +1,6 @@
+import { observe } from '@legendapp/state';
 import { screen } from '@testing-library/react-native';
+import { createTestStores } from '../support/createTestStores';
 import { renderApp } from '../support/renderApp';
 
 const SHOWS = [
@@ -78,6 +80,17 @@ test('a tag is grouped into a show by touch', async () => {
   expect(screen.getByText("New show 'road trip' with 1 slide")).toBeOnTheScreen();
 });
 
+test('results stay on screen while they refresh after a change', async () => {
+  const { stores } = await createTestStores({ shows: SHOWS });
+  await stores.search.setQuery('cafe');
+  const observedResults = [];
+  observe(() => observedResults.push(stores.search.getResults()));
+
+  await stores.slideActions.setDuration(['show-1-slide-1'], 9);
+
+  expect(observedResults).not.toContain(null);
+});
+
 describe('locked shows', () => {
   test('match by title', async () => {
     await searchFor('just');
@@ -128,6 +141,7 @@ describe('locked shows', () => {
     const app = await searchFor('');
     await includeLockedShows(app);
     await app.press('Search for anniversary');
+    await app.press('Include locked shows', 'switch');
 
     await app.leaveApp();
 

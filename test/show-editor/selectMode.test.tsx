@@ -111,6 +111,15 @@ test('a locked show offers only locked targets', async () => {
   expect(screen.queryByRole('button', { name: 'Copy to Home' })).toBeNull();
 });
 
+test('pasted tag names are split at their commas', async () => {
+  const app = await selectSlides([1]);
+  await app.press('Tag');
+
+  await app.changeText('Tag name', 'beach, sunset');
+
+  expect(getStoredSlides(app)[0].tags).toEqual(['beach', 'sunset']);
+});
+
 test('one Undo restores every removed slide', async () => {
   const app = await selectSlides([1, 3]);
   await app.press('Remove');

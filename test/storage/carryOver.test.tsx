@@ -125,3 +125,12 @@ test("photos and narration survive a move of the app's container", async () => {
 
   expect(app.audioPlayer.getStatus()).toBe('playing');
 });
+
+test('with photo access denied, the editor offers the system settings', async () => {
+  const app = await renderApp({ ...LEGACY, permissions: { photos: 'denied' } });
+  await app.press('Open Summer 2019');
+
+  await app.press('Open Settings');
+
+  expect(app.permissions.openSettingsCount).toBe(1);
+});

@@ -50,3 +50,12 @@ test('a caption typed after the trial ends is saved after a purchase', async () 
 
   expect(readLibrary(app)[0].slides[0].caption).toBe('Low tide');
 });
+
+test('closing a relocked show after a purchase starts no recording', async () => {
+  const app = await pressRecordAfterTrial({ isLocked: true });
+  await app.returnToApp();
+
+  await app.press('Close');
+
+  expect(app.audioRecorder.isRecording()).toBe(false);
+});

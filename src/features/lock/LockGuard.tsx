@@ -28,7 +28,6 @@ export function LockGuard({ children }: { children: ReactNode }) {
     // Remounting returns to the list without a back animation, which would display the show.
     setContentKey(contentKey + 1);
     showAccess.closeShow();
-    lock.releaseShowLock();
   }
 
   return (

@@ -22,19 +22,20 @@ export function PaywallScreen() {
   const { status, detail } = useSubscriptionSummary();
   const isRequired = useValue(subscription.isPaywallRequired$);
   const isFocused = useIsFocused();
-  const isUserPresent = useValue(() => appState.isForeground$.get() && !lock.isLocked());
 
   useEffect(() => {
     purchases.clearOutcome();
-    return subscription.handlePaywallClosed;
-  }, [purchases, subscription]);
+    // The waiting action can open the microphone or the picker, so it needs the user present.
+    return () =>
+      subscription.handlePaywallClosed(appState.isForeground$.peek() && !lock.isLocked());
+  }, [appState, lock, purchases, subscription]);
 
-  // Closing lets the action that led here continue, which can open the microphone or the picker.
+  // Closing lets the action that led here continue.
   useEffect(() => {
-    if (isRequired && isFocused && isUserPresent && status === 'subscribed') {
+    if (isRequired && isFocused && status === 'subscribed') {
       navigation.goBack();
     }
-  }, [isFocused, isRequired, isUserPresent, navigation, status]);
+  }, [isFocused, isRequired, navigation, status]);
 
   const messages = {
     subscribed: detail,

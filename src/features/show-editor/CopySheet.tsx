@@ -23,7 +23,7 @@ export function CopySheet({ slideIds }: { slideIds: readonly string[] }) {
     overlay.dismiss();
     const target = await copyActions.copySlidesToShow(slideIds, targetShowId);
     if (target) {
-      showOpenToast(target, `${slideCountText} copied to '${target.title}'`);
+      showOpenToast(target.id, `${slideCountText} copied to '${target.title}'`);
     }
   }
 

@@ -7,19 +7,34 @@ import { useStores } from '@/hooks/useStores';
 import type { Slide } from '@/types/entities';
 import { formatMissingPhotos } from '@/utils/format';
 
-/** The notices about limited library access and about photos that have left the library. */
+/** The notices about library access and about photos that have left the library. */
 export function PhotoBanners() {
   const { openShow, permissions, photoAvailability, removal } = useStores();
   const getMissingSlides = (): Slide[] =>
     openShow.getSlides().filter(({ photoStatus }) => photoStatus === 'missing');
-  const isAccessLimited = useValue(() => permissions.getStatus('photos') === 'limited');
+  const accessStatus = useValue(() => permissions.getStatus('photos'));
+  const needsAccess = useValue(
+    () =>
+      permissions.getStatus('photos') === 'denied' &&
+      openShow.getSlides().some(({ photoStatus }) => photoStatus === 'unreadable'),
+  );
   const missingPhotoCount = useValue(
     () => new Set(getMissingSlides().map(({ photoAssetId }) => photoAssetId)).size,
   );
 
   return (
     <>
-      {isAccessLimited && (
+      {needsAccess && (
+        <Banner icon={Images} message="Stillroom needs access to your photos to show these slides">
+          <Button
+            onPress={permissions.openSettings}
+            size="inline"
+            title="Open Settings"
+            variant="link"
+          />
+        </Banner>
+      )}
+      {accessStatus === 'limited' && (
         <Banner icon={Images} message="Stillroom has access to only some of your photos">
           <Button
             className="shrink"

@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +21,8 @@ const NEW_SHOW_BUTTON_CLEARANCE = 68;
 
 export function ShowListScreen() {
   const { photoImport, showList } = useStores();
-  const { openEditor } = useShowNavigation();
+  const { openEditor, showOpenToast } = useShowNavigation();
+  const navigation = useNavigation();
   const showIds = useValue(showList.getShowIds);
   const insets = useSafeAreaInsets();
   const fontScale = useFontScale();
@@ -30,7 +32,17 @@ export function ShowListScreen() {
   const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SCREEN_MARGIN;
   const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CARD_SIZE * Math.sqrt(fontScale))));
   const cardSize = (gridWidth - GRID_GAP * (columnCount - 1)) / columnCount;
-  const createShow = (): Promise<void> => photoImport.importIntoNewShow(openEditor);
+
+  // The picker can take long to deliver, and the user may have moved on by then.
+  async function presentNewShow(showId: string): Promise<void> {
+    if (navigation.isFocused()) {
+      await openEditor(showId);
+    } else {
+      showOpenToast(showId, 'Your new show is ready');
+    }
+  }
+
+  const createShow = (): Promise<void> => photoImport.importIntoNewShow(presentNewShow);
 
   return (
     <Screen>

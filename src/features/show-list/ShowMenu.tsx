@@ -33,7 +33,7 @@ export function ShowMenu({ show }: { show: ShowSummary }) {
     overlay.dismiss();
     const duplicate = await copyActions.duplicateShow(show.id);
     if (duplicate) {
-      showOpenToast(duplicate, 'Show duplicated');
+      showOpenToast(duplicate.id, 'Show duplicated');
     }
   }
 

@@ -1,4 +1,4 @@
-import { observable } from '@legendapp/state';
+import { observable, observe } from '@legendapp/state';
 import type { AppStateStore } from '@/systems/app/appStateStore';
 import type { ToastStore } from '@/systems/app/toastStore';
 import type { SettingsStore } from '@/systems/settings/settingsStore';
@@ -35,6 +35,17 @@ export function createLockStore(dependencies: Dependencies) {
   // A lock that was committed while the app was in the background applies on return.
   appState.onForeground(engageLocks);
 
+  // A lock ends with its reason. A prompt that covers the app engages the very lock that it was
+  // shown to remove, and the lock screen's Close closes the show.
+  observe(() => {
+    if (!settings.values$.appLockEnabled.get()) {
+      state$.isAppLocked.set(false);
+    }
+    if (!openShow.getShow()?.isLocked) {
+      state$.isShowLocked.set(false);
+    }
+  });
+
   /** Runs from the lock screen's button. One authentication clears both locks. */
   async function unlock(): Promise<void> {
     attemptCount += 1;
@@ -54,11 +65,6 @@ export function createLockStore(dependencies: Dependencies) {
     }
   }
 
-  /** Call after the locked show has been closed. The app lock stays as it is. */
-  function releaseShowLock(): void {
-    state$.assign({ isShowLocked: openShow.getShow()?.isLocked ?? false, hasFailed: false });
-  }
-
   async function setAppLockEnabled(appLockEnabled: boolean): Promise<boolean | null> {
     return toasts.runOrShowError("Couldn't change the app lock", async () => {
       if (appLockEnabled) {
@@ -76,7 +82,6 @@ export function createLockStore(dependencies: Dependencies) {
     state$,
     isLocked: (): boolean => state$.isAppLocked.get() || state$.isShowLocked.get(),
     unlock,
-    releaseShowLock,
     setAppLockEnabled,
   };
 }

@@ -1,5 +1,5 @@
 import { observable } from '@legendapp/state';
-import { deleteUnusedPhotos, type NewPhoto, selectPhotoUsage } from '@/database/photos';
+import { deleteUnusedPhotos, type NewPhoto, selectSlidesSharingPhoto } from '@/database/photos';
 import { insertShow, touchShowsOfSlides } from '@/database/shows';
 import { appendSlide, updateSlidePhotos } from '@/database/slideWrites';
 import type { ToastStore } from '@/systems/app/toastStore';
@@ -140,15 +140,16 @@ export function createPhotoImportStore(dependencies: Dependencies) {
     });
   }
 
-  /** Replacing an unavailable photo restores every slide that uses it. */
+  /** Replacing a photo that has no copy also restores the other slides that use it. */
   function replaceSlidePhoto(slide: Slide): Promise<void> {
     return runImport(null, 1, async (picks) => {
       for (const pick of picks) {
         const photo = await photoCopier.schedule(() => photoPicker.copyPickedPhoto(pick));
         await photoCopier.commitPhoto(photo, async (transaction) => {
-          const { slideIds } = slide.photo
-            ? { slideIds: [slide.id] }
-            : await selectPhotoUsage(transaction, [slide.photoAssetId]);
+          const hasCopy = slide.photoStatus === 'ready' || slide.photoStatus === 'missing';
+          const slideIds = hasCopy
+            ? [slide.id]
+            : await selectSlidesSharingPhoto(transaction, slide.id);
           await updateSlidePhotos(transaction, slideIds, photo.assetId);
           await touchShowsOfSlides(transaction, slideIds);
           return deleteUnusedPhotos(transaction, [slide.photoAssetId]);

@@ -38,6 +38,8 @@ export function createSearchStore(dependencies: Dependencies) {
   const query$ = observable<string | null>(null);
   /** Counting tags reads every tagged slide, so it is done once and not for each keystroke. */
   let cachedTags: readonly TagSummary[] | null = null;
+  let searchedShowIds: readonly string[] = [];
+  let hasIncludedLocked = false;
   let requestCount = 0;
 
   function setResults(results: SearchResults | null): void {
@@ -72,6 +74,7 @@ export function createSearchStore(dependencies: Dependencies) {
           return;
         }
         cachedTags = allTags;
+        searchedShowIds = showIds;
         const tagKeys = words.map(getTagKey);
         const tags = allTags.filter(({ name }) => containsAll(getTagKey(name), tagKeys));
         const shows = showList
@@ -82,11 +85,14 @@ export function createSearchStore(dependencies: Dependencies) {
     );
   }
 
-  /** Drops the results at once, because they can hold content that has just been locked. */
   async function restartSearch(): Promise<void> {
     requestCount += 1;
     cachedTags = null;
-    setResults(null);
+    const searchableIds = new Set(getSearchableShowIds());
+    // Results from a show that has just been locked cannot wait for their replacement.
+    if (!searchedShowIds.every((showId) => searchableIds.has(showId))) {
+      setResults(null);
+    }
     const query = query$.peek();
     if (query !== null) {
       await setQuery(query);
@@ -96,12 +102,15 @@ export function createSearchStore(dependencies: Dependencies) {
   async function setIncludesLocked(includesLocked: boolean): Promise<void> {
     if (!includesLocked || (await authentication.authenticate('Search locked shows'))) {
       includesLocked$.set(includesLocked && query$.peek() !== null);
+      hasIncludedLocked ||= includesLocked$.peek();
       await restartSearch();
     }
   }
 
   function closeSearch(): void {
     query$.set(null);
+    hasIncludedLocked = false;
+    setResults(null);
     void setIncludesLocked(false);
   }
 
@@ -111,9 +120,11 @@ export function createSearchStore(dependencies: Dependencies) {
     }
   });
   appState.onBackground(() => {
-    if (includesLocked$.peek()) {
+    if (hasIncludedLocked) {
       // The query can be a tag of a locked show.
       query$.set('');
+      setResults(null);
+      hasIncludedLocked = false;
       void setIncludesLocked(false);
     }
   });

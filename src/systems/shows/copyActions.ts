@@ -123,9 +123,9 @@ export function createCopyActions({ actions, copier, showAccess, showList, write
     return actions.runPaidAction("Couldn't create that show", () =>
       writer.runExclusive(async (sql, commit) => {
         const name = parseTagName(input);
-        const tag = await selectMatchingTag(sql, name);
+        const title = (await selectMatchingTag(sql, name, null))?.name ?? name;
         const sources = keepFirstOfEachPhoto(await selectSourcesByTag(sql, getTagKey(name)));
-        if (!tag || sources.length === 0) {
+        if (sources.length === 0) {
           throw new UserFacingError(`No slides tagged '${name}'`);
         }
         assertSlideCount(sources.length);
@@ -134,7 +134,7 @@ export function createCopyActions({ actions, copier, showAccess, showList, write
         await copier.copySlides(commit, {
           sources,
           showId,
-          newShow: { title: tag.name, isLocked, coverSlideId: null, sourceTag: tag.name },
+          newShow: { title, isLocked, coverSlideId: null, sourceTag: title },
           includesTags: false,
         });
         return requireShow(showId);

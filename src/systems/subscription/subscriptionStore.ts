@@ -72,9 +72,9 @@ export function createSubscriptionStore(billing: Billing, settings: SettingsStor
     });
   }
 
-  function handlePaywallClosed(): void {
+  function handlePaywallClosed(canContinue: boolean): void {
     isPaywallRequired$.set(false);
-    resolveLatestRequest?.(isEntitled());
+    resolveLatestRequest?.(canContinue && isEntitled());
     resolveLatestRequest = null;
   }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useOverlay } from '@/hooks/useOverlay';
-import { useStores } from '@/hooks/useStores';
-import { Dialog } from './Dialog';
+import { Dialog } from '@/components/Dialog';
+import { useOverlay } from './useOverlay';
+import { useStores } from './useStores';
 
 /** Explains why the picker did not open, whichever screen asked for it. */
 export function usePhotoAccessDialog(): void {
