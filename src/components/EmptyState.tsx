@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,18 +23,21 @@ const RIGHT_CARD_STYLE = {
 const FRONT_CARD_STYLE = { boxShadow: '0 10px 28px rgba(0, 0, 0, 0.18)' };
 
 export function EmptyState({ icon, title, message, children }: Props) {
+  const hasIllustration = !useIsShortWindow();
   return (
     <View className="w-full max-w-dialog grow items-center justify-center self-center px-6 py-6">
-      <View className="mb-9 items-center justify-center">
-        <View className={BACK_CARD_CLASSES} style={LEFT_CARD_STYLE} />
-        <View className={BACK_CARD_CLASSES} style={RIGHT_CARD_STYLE} />
-        <View
-          className="h-40 w-33 items-center justify-center rounded-card border border-divider bg-control"
-          style={FRONT_CARD_STYLE}
-        >
-          <Icon icon={icon} size={48} tone="link" />
+      {hasIllustration && (
+        <View className="mb-9 items-center justify-center">
+          <View className={BACK_CARD_CLASSES} style={LEFT_CARD_STYLE} />
+          <View className={BACK_CARD_CLASSES} style={RIGHT_CARD_STYLE} />
+          <View
+            className="h-40 w-33 items-center justify-center rounded-card border border-divider bg-control"
+            style={FRONT_CARD_STYLE}
+          >
+            <Icon icon={icon} size={48} tone="link" />
+          </View>
         </View>
-      </View>
+      )}
       <AppText className="text-center" role="heading" size="heading" weight="semibold">
         {title}
       </AppText>

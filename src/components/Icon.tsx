@@ -16,5 +16,13 @@ export function useToneColor(tone: Tone): string {
 
 export function Icon({ icon: Glyph, size = 20, tone = 'foreground', isFilled = false }: Props) {
   const color = useToneColor(tone);
-  return <Glyph aria-hidden color={color} fill={isFilled ? color : 'none'} size={size} />;
+  return (
+    <Glyph
+      aria-hidden
+      color={color}
+      fill={isFilled ? color : 'none'}
+      size={size}
+      style={{ flexShrink: 0 }}
+    />
+  );
 }

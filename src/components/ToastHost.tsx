@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { ToastOffsetContext } from '@/hooks/useToastOffset';
 import { FADE, FLOATING_SHADOW, SPRING } from '@/theme/effects';
@@ -20,6 +21,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const toast = useValue(() => (lock.isLocked() ? null : toasts.getToast()));
   const [offset, setOffset] = useState(0);
   const { bottom, left, right } = useSafeAreaInsets();
+  // With large text, the action wraps onto its own line.
+  const hasLargeText = useHasLargeText();
   const hiddenState = { opacity: 0, y: useReducedMotion() ? 0 : 24 };
 
   useEffect(() => {
@@ -54,9 +57,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
               style={FLOATING_SHADOW}
               transition={{ y: SPRING, opacity: FADE }}
             >
-              <ThemeProvider className="min-h-13 flex-row items-center gap-3 px-4" scheme="dark">
+              <ThemeProvider
+                className="min-h-13 flex-row flex-wrap items-center justify-end gap-x-3 px-4"
+                scheme="dark"
+              >
                 {toast.isError && <Icon icon={CircleAlert} tone="danger" />}
-                <View className="flex-1 py-3">
+                <View className="flex-1 py-3" style={{ minWidth: hasLargeText ? '80%' : 0 }}>
                   <AppText size="callout">{toast.message}</AppText>
                 </View>
                 {toast.action && (

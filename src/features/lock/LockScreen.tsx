@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Glow } from '@/components/Glow';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useStores } from '@/hooks/useStores';
 
 const FAILURE_MESSAGE = 'Not unlocked, try again';
@@ -26,7 +27,7 @@ export function LockScreen({ message, onUnlock, onClose }: Props) {
   const { authentication, lock, services } = useStores();
   const isPasscodeMissing = useValue(authentication.isPasscodeMissing$);
   const hasFailed = useValue(lock.state$.hasFailed);
-  const isShort = useWindowDimensions().height < 500;
+  const isShort = useIsShortWindow();
   useBackButton(true, onClose ?? services.backButton.leaveApp);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { FeatureRow } from '@/components/FeatureRow';
 
 export function Benefits() {
   return (
-    <View className="grow gap-4 px-2 py-6">
+    <View className="gap-4 py-5">
       <FeatureRow description="In your order, at your pace" icon={Images} title="Unlimited shows" />
       <FeatureRow
         description="Tell the story, then play it hands-free"

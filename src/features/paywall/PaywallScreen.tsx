@@ -2,26 +2,31 @@ import { useValue } from '@legendapp/state/react';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { AppIcon } from '@/components/AppIcon';
-import { AppText } from '@/components/AppText';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Glow } from '@/components/Glow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useStores } from '@/hooks/useStores';
 import { useSubscriptionSummary } from '@/hooks/useSubscriptionSummary';
 import { Benefits } from './Benefits';
 import { LegalLinks } from './LegalLinks';
+import { PaywallHeader } from './PaywallHeader';
 import { PurchasePanel } from './PurchasePanel';
+
+/** In a taller window, the offer stays near its description and not at the bottom. */
+const MAX_FILLED_HEIGHT = 1000;
 
 export function PaywallScreen() {
   const { appState, lock, purchases, subscription } = useStores();
   const navigation = useNavigation();
-  const { status, detail } = useSubscriptionSummary();
+  const { status } = useSubscriptionSummary();
   const isRequired = useValue(subscription.isPaywallRequired$);
   const isFocused = useIsFocused();
+  const isSideBySide = useIsShortWindow();
+  const fillsHeight = useWindowDimensions().height <= MAX_FILLED_HEIGHT && !isSideBySide;
 
   useEffect(() => {
     purchases.clearOutcome();
@@ -37,27 +42,20 @@ export function PaywallScreen() {
     }
   }, [isFocused, isRequired, navigation, status]);
 
-  const messages = {
-    subscribed: detail,
-    trial: `${detail} of your free month.\nSubscribe whenever you're ready.`,
-    expired: 'Your free month has ended.\nEverything you made is still here.',
-  };
-
   return (
     <Screen backdrop={<Glow centerRatio={0.12} />}>
-      <View className="flex-1">
-        <ScrollContent className="items-center pt-12">
-          <View className="w-full max-w-dialog grow px-2">
-            <View className="items-center">
-              <AppIcon size={72} />
-              <AppText className="mt-4 text-center" role="heading" size="heading" weight="semibold">
-                {status === 'subscribed' ? "You're subscribed" : 'Keep your shows playing'}
-              </AppText>
-              <AppText className="mt-1.5 text-center" size="callout" tone="muted">
-                {messages[status]}
-              </AppText>
-            </View>
+      <View className="items-start px-4 pt-2">
+        <IconButton icon={X} label="Close" onPress={navigation.goBack} />
+      </View>
+      <ScrollContent className="items-center justify-center">
+        <View
+          className={`w-full ${isSideBySide ? 'flex-row items-center gap-8' : 'max-w-dialog justify-between px-2'} ${fillsHeight ? 'grow' : ''}`}
+        >
+          <View className={isSideBySide ? 'flex-1' : ''}>
+            <PaywallHeader />
             <Benefits />
+          </View>
+          <View className={isSideBySide ? 'flex-1' : ''}>
             {status === 'subscribed' ? (
               <View className="gap-1">
                 <Button onPress={navigation.goBack} title="Done" />
@@ -72,11 +70,8 @@ export function PaywallScreen() {
             )}
             <LegalLinks />
           </View>
-        </ScrollContent>
-        <View className="absolute top-2 left-4">
-          <IconButton icon={X} label="Close" onPress={navigation.goBack} />
         </View>
-      </View>
+      </ScrollContent>
     </Screen>
   );
 }

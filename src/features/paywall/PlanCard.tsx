@@ -13,7 +13,7 @@ export function PlanCard({ offer, isLoading }: Props) {
   return (
     <View
       accessible
-      className={`min-h-18 flex-row flex-wrap items-center justify-between gap-x-3 rounded-card border-2 bg-surface px-4 py-3.5 ${offer ? 'border-primary' : 'border-divider'}`}
+      className={`min-h-18 flex-row items-center justify-between gap-x-3 rounded-card border-2 bg-surface px-4 py-3.5 ${offer ? 'border-primary' : 'border-divider'}`}
     >
       <View className="shrink">
         <AppText weight="semibold">Stillroom Yearly</AppText>

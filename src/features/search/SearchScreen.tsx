@@ -34,7 +34,7 @@ export function SearchScreen() {
             label="Search titles, captions and tags"
             maxCodePoints={MAX_TITLE_LENGTH}
             onChangeText={search.setQuery}
-            placeholder="Titles, captions and tags"
+            placeholder="Search shows"
             returnKeyType="search"
             role="searchbox"
             value={query}

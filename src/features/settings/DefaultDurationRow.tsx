@@ -7,7 +7,7 @@ import { useStores } from '@/hooks/useStores';
 import { SettingsRow } from './SettingsRow';
 
 /** The narrowest screen, at the default text size, on which the stepper fits beside the title. */
-const MIN_INLINE_WIDTH = 300;
+const MIN_INLINE_WIDTH = 360;
 
 export function DefaultDurationRow() {
   const { settings } = useStores();

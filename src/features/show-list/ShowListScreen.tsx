@@ -5,7 +5,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useShowNavigation } from '@/hooks/useShowNavigation';
 import { useStores } from '@/hooks/useStores';
 import { useToastOffset } from '@/hooks/useToastOffset';
@@ -17,6 +17,7 @@ import { ShowListHeader } from './ShowListHeader';
 const SCREEN_MARGIN = 16;
 const GRID_GAP = 12;
 const MIN_CARD_SIZE = 170;
+const MIN_LARGE_TEXT_CARD_SIZE = 240;
 const NEW_SHOW_BUTTON_CLEARANCE = 68;
 
 export function ShowListScreen() {
@@ -25,12 +26,14 @@ export function ShowListScreen() {
   const navigation = useNavigation();
   const showIds = useValue(showList.getShowIds);
   const insets = useSafeAreaInsets();
-  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const hasShows = showIds.length > 0;
   useToastOffset(hasShows ? NEW_SHOW_BUTTON_CLEARANCE : 0);
 
   const gridWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SCREEN_MARGIN;
-  const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CARD_SIZE * Math.sqrt(fontScale))));
+  const columnCount = hasLargeText
+    ? Math.max(1, Math.floor(gridWidth / MIN_LARGE_TEXT_CARD_SIZE))
+    : Math.max(2, Math.floor(gridWidth / MIN_CARD_SIZE));
   const cardSize = (gridWidth - GRID_GAP * (columnCount - 1)) / columnCount;
 
   // The picker can take long to deliver, and the user may have moved on by then.
@@ -47,7 +50,7 @@ export function ShowListScreen() {
   return (
     <Screen>
       <FlatList
-        columnWrapperStyle={{ gap: GRID_GAP }}
+        columnWrapperStyle={columnCount > 1 ? { gap: GRID_GAP } : undefined}
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: SCREEN_MARGIN,
