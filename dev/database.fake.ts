@@ -63,6 +63,8 @@ export function createFakeDatabase(sqlJs: SqlJsStatic, faults: FaultInjector) {
       throw new Error('open: the database is already open');
     }
     const isProcessAlive = faults.trackProcess();
+    // As the adapter does.
+    query('PRAGMA temp_store = MEMORY');
 
     function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
       if (!isProcessAlive()) {

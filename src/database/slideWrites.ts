@@ -2,7 +2,8 @@ import type { SqlExecutor, StoredFile } from '@/types/storage';
 import { getSearchKey } from '@/utils/text';
 import { deleteNarrations } from './narrations';
 import { deleteUnusedPhotos } from './photos';
-import { getTimestamp, JSON_LIST } from './sqlFragments';
+import { selectSlideOrder } from './slideQueries';
+import { getTimestamp, JSON_LIST, selectJsonArray } from './sqlFragments';
 import { deleteAllSlideTags } from './tags';
 
 /** Greater than any stored position. */
@@ -77,7 +78,7 @@ export async function updateSlideOrder(
 
 /**
  * Deletes the slides with their narrations, and the tags and photos that only they used. Returns
- * the files that lost their last reference. The caller closes the gaps in `position`.
+ * the files that lost their last reference. The caller deletes or repairs their show.
  */
 export async function deleteSlides(
   sql: SqlExecutor,
@@ -86,16 +87,22 @@ export async function deleteSlides(
   const slideList = JSON.stringify(slideIds);
   const narrationFiles = await deleteNarrations(sql, slideIds);
   await deleteAllSlideTags(sql, slideIds);
-  await sql.execute(`UPDATE Show SET coverSlideId = NULL WHERE coverSlideId IN ${JSON_LIST}`, [
-    slideList,
-  ]);
-  const rows = await sql.execute<{ photoAssetId: string }>(
-    `DELETE FROM Slide WHERE id IN ${JSON_LIST} RETURNING photoAssetId`,
+  const assetIds = await selectJsonArray<string>(
+    sql,
+    `SELECT json_group_array(photoAssetId) AS items
+    FROM json_each(?) AS entry CROSS JOIN Slide ON Slide.id = entry.value`,
     [slideList],
   );
-  const photoFiles = await deleteUnusedPhotos(
-    sql,
-    rows.map(({ photoAssetId }) => photoAssetId),
+  await sql.execute(`DELETE FROM Slide WHERE id IN ${JSON_LIST}`, [slideList]);
+  return [...narrationFiles, ...(await deleteUnusedPhotos(sql, assetIds))];
+}
+
+/** Closes the gaps that deleted slides leave, and forgets a cover that was among them. */
+export async function repairShow(sql: SqlExecutor, showId: string): Promise<void> {
+  await updateSlideOrder(sql, showId, await selectSlideOrder(sql, showId));
+  await sql.execute(
+    `UPDATE Show SET coverSlideId = NULL
+    WHERE id = ? AND NOT EXISTS (SELECT 1 FROM Slide WHERE Slide.id = Show.coverSlideId)`,
+    [showId],
   );
-  return [...narrationFiles, ...photoFiles];
 }

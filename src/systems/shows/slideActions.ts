@@ -1,4 +1,4 @@
-import { deleteNarrations, insertNarration } from '@/database/narrations';
+import { replaceNarration } from '@/database/narrations';
 import { touchShowsOfSlides, updateShowCover } from '@/database/shows';
 import { selectSlideOrder } from '@/database/slideQueries';
 import { updateSlideCaption, updateSlideDurations, updateSlideOrder } from '@/database/slideWrites';
@@ -87,10 +87,7 @@ export function createSlideActions(actions: ActionRunner, writer: LibraryWriter)
     const errorMessage = `Couldn't ${narration ? 'save' : 'delete'} that narration`;
     return actions.runFreeAction(errorMessage, () =>
       commit(async (transaction) => {
-        const releasedFiles = await deleteNarrations(transaction, [slideId]);
-        if (narration) {
-          await insertNarration(transaction, slideId, narration);
-        }
+        const releasedFiles = await replaceNarration(transaction, slideId, narration);
         return {
           showIds: await touchShowsOfSlides(transaction, [slideId]),
           slideIds: [slideId],

@@ -1,6 +1,5 @@
 import { touchShowsOfSlides } from '@/database/shows';
-import { selectSlideOrder } from '@/database/slideQueries';
-import { deleteSlides, updateSlideOrder } from '@/database/slideWrites';
+import { deleteSlides, repairShow } from '@/database/slideWrites';
 import type { Toast, ToastStore } from '@/systems/app/toastStore';
 import { formatCount } from '@/utils/format';
 import type { LibraryWriter } from './libraryWriter';
@@ -23,7 +22,7 @@ export function createSlideRemoval(
         const showIds = await touchShowsOfSlides(transaction, slideIds);
         const releasedFiles = await deleteSlides(transaction, slideIds);
         for (const showId of showIds) {
-          await updateSlideOrder(transaction, showId, await selectSlideOrder(transaction, showId));
+          await repairShow(transaction, showId);
         }
         return { showIds, releasedFiles, hasNewOrder: true, hasPhotoChanges: true };
       }),
