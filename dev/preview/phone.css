@@ -49,18 +49,18 @@ textarea {
   outline: none;
 }
 
-.system-bars {
+.system-bars::before,
+.system-bars::after {
   position: fixed;
-  inset: 0;
   z-index: 1001;
-  color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
 .system-bars::before {
   content: "9:41";
-  position: absolute;
+  top: 0;
+  color: white;
+  mix-blend-mode: difference;
   left: 12%;
   height: var(--inset-top);
   overflow: hidden;
@@ -71,13 +71,12 @@ textarea {
 
 .system-bars::after {
   content: "";
-  position: absolute;
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;
   height: min(5px, var(--inset-bottom));
   border-radius: 3px;
-  background: white;
+  background: #8e8e93;
 }
 
 .system-layer {

@@ -48,7 +48,7 @@ export function useColors(): Record<ColorToken, string> {
   return colors[useScheme()];
 }
 
-/** For the navigator's options. React Native's `StatusBar` has no effect from iOS 27 on. */
+/** For the navigator's options. React Native's `StatusBar` uses a deprecated iOS API. */
 export function useStatusBarStyle(): 'light' | 'dark' {
   return useScheme() === 'dark' ? 'light' : 'dark';
 }
