@@ -18,6 +18,11 @@ captureState('show-empty', MISSING_PHOTOS, press('Open Ideas'));
 captureState('show-overfull', OVERFULL, openShow);
 captureState('show-missing-photos', MISSING_PHOTOS, openShow);
 captureState('show-unplayable', MISSING_PHOTOS, press('Open Old scans'));
+captureState(
+  'show-denied-access',
+  { scenario: 'legacy', permissions: { photos: 'denied' } },
+  press('Open Summer 2019'),
+);
 captureState('show-limited-access', { permissions: { photos: 'limited' } }, openShow);
 captureState(
   'show-importing',
