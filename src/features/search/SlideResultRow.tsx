@@ -1,8 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PhotoImage } from '@/components/PhotoImage';
+import { RowText } from '@/components/RowText';
 import { Touchable } from '@/components/Touchable';
 import { useShowNavigation } from '@/hooks/useShowNavigation';
 import { useStores } from '@/hooks/useStores';
@@ -28,14 +28,7 @@ export function SlideResultRow({ match }: { match: SlideMatch }) {
           <Icon icon={ImageOff} tone="muted" />
         )}
       </View>
-      <View className="flex-1">
-        <AppText numberOfLines={2} weight="medium">
-          {title}
-        </AppText>
-        <AppText numberOfLines={1} size="footnote" tone="muted">
-          {summary}
-        </AppText>
-      </View>
+      <RowText summary={summary} title={title} />
     </Touchable>
   );
 }

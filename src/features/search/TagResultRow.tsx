@@ -1,9 +1,9 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Tag from 'lucide-react-native/icons/tag';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { RowText } from '@/components/RowText';
 import { Touchable } from '@/components/Touchable';
 import { useShowNavigation } from '@/hooks/useShowNavigation';
 import type { TagSummary } from '@/types/entities';
@@ -28,14 +28,7 @@ export function TagResultRow({ tag: { name, slideCount }, onSearch }: Props) {
         <View className="h-13 w-13 items-center justify-center rounded-thumbnail bg-surface">
           <Icon icon={Tag} tone="link" />
         </View>
-        <View className="flex-1">
-          <AppText numberOfLines={2} weight="medium">
-            {name}
-          </AppText>
-          <AppText size="footnote" tone="muted">
-            {summary}
-          </AppText>
-        </View>
+        <RowText summary={summary} title={name} />
       </Touchable>
       <Button
         icon={Layers}

@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { KeepSavedCopiesButton } from '@/components/KeepSavedCopiesButton';
 import { useStores } from '@/hooks/useStores';
 import type { Slide } from '@/types/entities';
 import { formatMissingPhotos } from '@/utils/format';
@@ -47,13 +48,7 @@ export function PhotoBanners() {
       )}
       {missingPhotoCount > 0 && (
         <Banner icon={ImageOff} message={formatMissingPhotos(missingPhotoCount)}>
-          <Button
-            className="shrink"
-            onPress={photoAvailability.keepSavedCopies}
-            size="inline"
-            title="Keep saved copies"
-            variant="link"
-          />
+          <KeepSavedCopiesButton />
           <Button
             onPress={() => removal.removeSlides(getMissingSlides().map(({ id }) => id))}
             size="inline"

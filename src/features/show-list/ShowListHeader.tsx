@@ -6,9 +6,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ImportProgress } from '@/components/ImportProgress';
+import { KeepSavedCopiesButton } from '@/components/KeepSavedCopiesButton';
 import { useStores } from '@/hooks/useStores';
 import type { ShowSummary } from '@/types/entities';
 import { formatCount, formatMissingPhotos } from '@/utils/format';
@@ -55,12 +55,7 @@ export function ShowListHeader() {
           message={formatMissingPhotos(missingPhotoCount)}
           onDismiss={photoAvailability.dismissMissingNotice}
         >
-          <Button
-            onPress={photoAvailability.keepSavedCopies}
-            size="inline"
-            title="Keep saved copies"
-            variant="link"
-          />
+          <KeepSavedCopiesButton />
         </Banner>
       )}
     </View>
