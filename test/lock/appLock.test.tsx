@@ -19,11 +19,6 @@ async function renderUnlockedApp(options = {}) {
   return app;
 }
 
-async function leaveAndReturn(app) {
-  await app.leaveApp();
-  await app.returnToApp();
-}
-
 describe('at launch', () => {
   test('no content is ever rendered before the lock screen', async () => {
     const getUri = jest.fn();
@@ -110,7 +105,7 @@ describe('on return', () => {
   test('no prompt starts without a tap', async () => {
     const app = await renderUnlockedApp();
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(app.authenticator.prompt.getRequest()).toBeNull();
   });
@@ -118,7 +113,7 @@ describe('on return', () => {
   test('unlocking leads back to the last screen', async () => {
     const app = await renderUnlockedApp();
     await app.press('Settings');
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     await unlock(app);
 
@@ -129,7 +124,7 @@ describe('on return', () => {
     const app = await renderUnlockedApp();
     await app.longPress('Open Coast');
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Unlock' })]);
   });
@@ -139,7 +134,7 @@ describe('on return', () => {
     await app.longPress('Open Coast');
     await app.press('Delete');
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getByText("Delete 'Coast'?", { includeHiddenElements: true })).not.toBeVisible();
   });
@@ -158,7 +153,7 @@ describe('on return', () => {
   test("Android's back button does not reach the content", async () => {
     const app = await renderUnlockedApp({ platform: 'android' });
     await app.longPress('Open Coast');
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     await app.pressBack();
     await app.returnToApp();
@@ -188,7 +183,7 @@ describe('on return', () => {
   test('with the app lock off, the cover is removed and no lock screen appears', async () => {
     const app = await renderApp({ shows: SHOWS });
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(queryShowCard()).toBeVisible();
     expect(app.appStateMonitor.isContentCovered).toBe(false);
@@ -246,7 +241,7 @@ describe('without a device passcode', () => {
     await app.press('Continue');
 
     app.authenticator.passcodeState = 'set';
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getByRole('button', { name: 'Unlock' })).toBeVisible();
   });

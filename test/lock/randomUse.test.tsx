@@ -64,10 +64,7 @@ const ACTIONS = {
     await app.returnToApp();
   },
   wait: (app) => app.advanceTime(3000, 1000),
-  async leaveAndReturn(app) {
-    await app.leaveApp();
-    await app.returnToApp();
-  },
+  leaveAndReturn: (app) => app.leaveAndReturn(),
   relaunch: (app) => app.relaunch(),
 };
 

@@ -22,11 +22,6 @@ async function openLockedShow(options = {}) {
   return app;
 }
 
-async function leaveAndReturn(app) {
-  await app.leaveApp();
-  await app.returnToApp();
-}
-
 describe('opening', () => {
   test('succeeds after authentication', async () => {
     await openLockedShow();
@@ -82,7 +77,7 @@ describe('leaving the app', () => {
   test('relocks the open show although the app lock is off', async () => {
     const app = await openLockedShow();
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getByText('This show is locked')).toBeVisible();
     expect(queryMountedCaption()).not.toBeVisible();
@@ -93,14 +88,14 @@ describe('leaving the app', () => {
     await app.press('Open Coast');
     await app.press('Lock this show', 'switch');
 
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getByText('This show is locked')).toBeVisible();
   });
 
   test('Close leads to the list without authentication', async () => {
     const app = await openLockedShow();
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     await app.press('Close');
 
@@ -113,7 +108,7 @@ describe('leaving the app', () => {
     app.authenticator.prompt.queue('approve', 'approve', 'approve');
     await app.press('Unlock');
     await app.press('Open Just us');
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     await app.press('Unlock');
 
@@ -125,7 +120,7 @@ describe('leaving the app', () => {
     app.authenticator.prompt.queue('approve', 'approve');
     await app.press('Unlock');
     await app.press('Open Just us');
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     await app.press('Close');
 
@@ -137,7 +132,7 @@ describe('leaving the app', () => {
     await app.press('Open Coast');
 
     fireEvent.press(screen.getByRole('switch', { name: 'Lock this show' }));
-    await leaveAndReturn(app);
+    await app.leaveAndReturn();
 
     expect(screen.getByText('This show is locked')).toBeVisible();
   });

@@ -111,6 +111,10 @@ export async function renderApp({ now, windowSize, ...options }: RenderOptions =
       advanceTime(fakes.recognizer.say(phrase, speechOptions) + COMMAND_DELAY_MS),
     leaveApp: () => perform(fakes.appStateMonitor.leaveApp),
     returnToApp: () => perform(fakes.appStateMonitor.returnToApp),
+    async leaveAndReturn() {
+      await perform(fakes.appStateMonitor.leaveApp);
+      await perform(fakes.appStateMonitor.returnToApp);
+    },
     receivePhoneCall: () => perform(fakes.receivePhoneCall),
     kill,
     async relaunch() {
